@@ -1,0 +1,15 @@
+// Wordless answers. A rule that refuses a press returns them as { button: cue }, and the screen
+// plays each on its button.
+
+export const SHAKE = 'shake'; // "No."
+export const HINT = 'hint'; // "Try holding me."
+export const BECKON = 'beckon'; // "I am the reason."
+export const PULSE = 'pulse'; // "This is being done."
+
+export const shake = (button) => ({ [button]: SHAKE });
+
+/** The state's cues with an answer added. Each is a new object, so a repeated cue plays again. */
+export function withCues(cues, answer) {
+  const added = Object.entries(answer).map(([button, kind]) => [button, { kind }]);
+  return { ...cues, ...Object.fromEntries(added) };
+}

@@ -1,0 +1,7 @@
+// How much of everything the toy holds. docs/language.md says what happens past each limit.
+
+export const MAX_SEGMENTS = 100_000;
+export const MAX_LESSON_COMMANDS = 2_000;
+export const MAX_REPLAY_PRIMITIVES = 20_000;
+export const MAX_CALL_DEPTH = 8;
+export const MAX_PAGES = 200;

@@ -1,0 +1,37 @@
+// The providers, then the drawing screen and the two views that open over it.
+
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { LayoutProvider } from './context/LayoutContext';
+import { LookProvider } from './context/LookContext';
+import { ToyProvider, useToyState } from './context/ToyContext';
+import AlbumScreen from './screens/AlbumScreen';
+import DrawingScreen from './screens/DrawingScreen';
+import ReferenceScreen from './screens/ReferenceScreen';
+import { device as realDevice } from './services/device';
+
+function Overlay() {
+  const view = useToyState((state) => state.view);
+  if (view === 'album') return <AlbumScreen />;
+  return view === 'reference' ? <ReferenceScreen /> : null;
+}
+
+export default function App({ device = realDevice }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <LookProvider>
+          <LayoutProvider>
+            <ToyProvider device={device}>
+              <StatusBar hidden />
+              <DrawingScreen />
+              <Overlay />
+            </ToyProvider>
+          </LayoutProvider>
+        </LookProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

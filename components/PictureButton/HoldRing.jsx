@@ -1,0 +1,36 @@
+// The ring that fills while a button is held, and flickers to hint that holding is the way.
+
+import { View } from 'react-native';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+
+import { useLook } from '../../context/LookContext';
+import { useToyChange } from '../../context/ToyContext';
+import { HINT } from '../../engine/cues';
+import { HOLD_MS } from '../../engine/presses';
+import { hump, steadily, usePlayhead } from '../motion';
+import { Ring } from '../Ring';
+import { common } from '../shapes';
+
+const HINT_MS = 900;
+
+export function HoldRing({ button, size, color }) {
+  const { calm } = useLook();
+  const held = useSharedValue(0);
+  const [hint, playHint] = usePlayhead(HINT_MS);
+  const fill = useDerivedValue(() => Math.max(held.get(), 0.6 * hump(hint.get(), calm ? 1 : 2)));
+
+  useToyChange(
+    (state) => state.held[button],
+    (isHeld) => held.set(isHeld ? steadily(1, HOLD_MS[button]) : 0),
+  );
+  useToyChange(
+    ({ cues }) => cues[button],
+    ({ kind }) => kind === HINT && playHint(),
+  );
+
+  return (
+    <View style={common.veil}>
+      <Ring testID={`ring-${button}`} fill={fill} size={size} color={color} />
+    </View>
+  );
+}

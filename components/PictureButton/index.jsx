@@ -1,0 +1,87 @@
+// The one round button. It sends its presses to the engine and plays the engine's answers.
+
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { useLook, useLookStyles } from '../../context/LookContext';
+import { useToy } from '../../context/ToyContext';
+import { HOLD_MS } from '../../engine/presses';
+import { Glyph } from '../art/Glyph';
+import { assistiveProps } from '../assistive';
+import { labelOf } from '../labels';
+import { common, disc, square } from '../shapes';
+import { HoldRing } from './HoldRing';
+import { useButtonMotion } from './useButtonMotion';
+import { useFingers } from './useFingers';
+
+/**
+ * `detail` follows the button's name in its label. `tone` is a style for the disc. `children` are
+ * the picture and `marks` lie over its rings. A `dimmed` button still answers, with a shake; a
+ * `covered` one is out of the keyboard's reach.
+ */
+export function PictureButton(props) {
+  const { id, size, style, detail, tone, ringColor, dimmed, covered, marks, children } = props;
+  const toy = useToy();
+  const { colors, calm } = useLook();
+  const styles = useLookStyles(stylesFor);
+  const gesture = useFingers(id, size);
+  const motion = useButtonMotion(id, size);
+  const canHold = id in HOLD_MS;
+  const actions = {
+    activate: () => toy.tap(id),
+    ...(canHold && { longpress: () => toy.hold(id) }),
+  };
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        testID={id}
+        aria-label={detail ? `${labelOf(id)}, ${detail}` : labelOf(id)}
+        tabIndex={covered ? -1 : 0}
+        {...assistiveProps(actions)}
+        style={[square(size), style, motion.body]}
+      >
+        <View style={[common.veil, dimmed && styles.dimmed]}>
+          <Animated.View style={[square(size), common.centred, motion.face]}>
+            <View style={[common.veil, disc(size), styles.disc, tone]} />
+            <Animated.View
+              testID={`halo-${id}`}
+              style={[
+                common.veil,
+                disc(size),
+                styles.halo,
+                { borderWidth: size * 0.1 },
+                motion.halo,
+              ]}
+            />
+            {canHold && !dimmed && (
+              <HoldRing button={id} size={size} color={ringColor ?? colors.green} />
+            )}
+            <View>{children}</View>
+            {marks}
+          </Animated.View>
+        </View>
+        {calm && (
+          <Animated.View
+            testID={`refusal-${id}`}
+            style={[common.veil, common.centred, motion.refusal]}
+          >
+            <Glyph name="cancel" size={size} color={colors.glyph} />
+          </Animated.View>
+        )}
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const stylesFor = (colors) =>
+  StyleSheet.create({
+    disc: {
+      backgroundColor: colors.button,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.hairline,
+    },
+    halo: { borderColor: colors.blue },
+    dimmed: { opacity: 0.3 },
+  });

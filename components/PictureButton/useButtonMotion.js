@@ -1,0 +1,51 @@
+// How a button moves: under a finger, on a cue from the engine, and while it is at work.
+
+import { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { useLook } from '../../context/LookContext';
+import { useToyChange } from '../../context/ToyContext';
+import { BECKON, PULSE, SHAKE } from '../../engine/cues';
+import { hump, quickly, SOFT_SPRING, sway, usePlayhead } from '../motion';
+
+const SHAKE_MS = 480;
+const CALM_SHAKE_MS = 900;
+const PULSE_MS = 360;
+const BECKON_MS = 1100;
+const GLOWS = { working: 1, calling: 0.4 };
+
+export function useButtonMotion(button, size) {
+  const { calm } = useLook();
+  const pressed = useSharedValue(0);
+  const glow = useSharedValue(0);
+  const [shake, playShake] = usePlayhead(calm ? CALM_SHAKE_MS : SHAKE_MS);
+  const [pulse, playPulse] = usePlayhead(PULSE_MS);
+  const [beckon, playBeckon] = usePlayhead(BECKON_MS);
+
+  useToyChange(
+    ({ held }) => held[button],
+    (isHeld) => pressed.set(isHeld ? 1 : calm ? quickly(0) : withSpring(0, SOFT_SPRING)),
+  );
+  useToyChange(
+    ({ spotlight }) => spotlight.roles[button],
+    (role) => glow.set(quickly(GLOWS[role] ?? 0)),
+  );
+  useToyChange(
+    ({ cues }) => cues[button],
+    ({ kind }) => ({ [SHAKE]: playShake, [PULSE]: playPulse, [BECKON]: playBeckon })[kind]?.(),
+  );
+
+  return {
+    body: useAnimatedStyle(() => ({
+      transform: [{ translateX: calm ? 0 : size * 0.13 * sway(shake.get(), 3) }],
+    })),
+    face: useAnimatedStyle(() => {
+      if (calm) return { opacity: 1 - 0.4 * pressed.get() };
+      const swell = 0.1 * glow.get() + 0.1 * hump(pulse.get()) + 0.25 * hump(beckon.get(), 2);
+      return { transform: [{ scale: 1 + swell - 0.12 * pressed.get() }] };
+    }),
+    halo: useAnimatedStyle(() => ({
+      opacity: Math.max(glow.get(), hump(pulse.get()), hump(beckon.get(), calm ? 1 : 2)),
+    })),
+    refusal: useAnimatedStyle(() => ({ opacity: Math.min(1, 3 * hump(shake.get())) })),
+  };
+}

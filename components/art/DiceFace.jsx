@@ -1,0 +1,70 @@
+// A dice count as a picture: one die up to six, and from twelve on, two to six little sixes.
+
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import { useLook } from '../../context/LookContext';
+import { dotsPath, square } from '../shapes';
+
+// Pips in a die of side 1, from its centre.
+const ROW = 0.26;
+const COLUMN = 0.23;
+const MIDDLE = [[0, 0]];
+const opposite = (x, y) => [
+  [x, y],
+  [-x, -y],
+];
+const TWO = opposite(COLUMN, -ROW);
+const FOUR = [...TWO, ...opposite(COLUMN, ROW)];
+const PIPS = {
+  1: MIDDLE,
+  2: TWO,
+  3: [...TWO, ...MIDDLE],
+  4: FOUR,
+  5: [...FOUR, ...MIDDLE],
+  6: [...FOUR, ...opposite(COLUMN, 0)],
+};
+
+// For each number of dice, their side in a 100 × 100 box and how many stand in each row.
+const CLUSTERS = {
+  1: { side: 70, rows: [1] },
+  2: { side: 45, rows: [2] },
+  3: { side: 38, rows: [1, 2] },
+  4: { side: 36, rows: [2, 2] },
+  5: { side: 29.5, rows: [3, 2] },
+  6: { side: 29.5, rows: [3, 3] },
+};
+const SPACE = 4;
+
+function diceOf(count) {
+  const { side, rows } = CLUSTERS[Math.ceil(count / 6)];
+  const place = (index, among) => 50 + (index - (among - 1) / 2) * (side + SPACE);
+  const centres = rows.flatMap((length, row) =>
+    Array.from({ length }, (_, column) => [place(column, length), place(row, rows.length)]),
+  );
+  const pips = centres.flatMap(([x, y]) =>
+    PIPS[Math.min(count, 6)].map(([dx, dy]) => [x + dx * side, y + dy * side]),
+  );
+  return { side, centres, pips };
+}
+
+export function DiceFace({ count, size }) {
+  const { colors } = useLook();
+  const { side, centres, pips } = diceOf(count);
+  return (
+    <Svg viewBox="0 0 100 100" {...square(size)}>
+      {centres.map(([x, y]) => (
+        <Rect
+          key={`${x} ${y}`}
+          x={x - side / 2}
+          y={y - side / 2}
+          {...square(side)}
+          rx={side * 0.2}
+          fill={colors.onAccent}
+          stroke={colors.onPaper}
+          strokeWidth={side * 0.07}
+        />
+      ))}
+      <Path d={dotsPath(pips, side * (count === 1 ? 0.14 : 0.1))} fill={colors.onPaper} />
+    </Svg>
+  );
+}

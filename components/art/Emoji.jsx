@@ -1,0 +1,21 @@
+// The animals, the school hat, the medal and the open book, from Microsoft's Fluent Emoji (MIT).
+
+import elephant from '@iconify-icons/fluent-emoji-flat/elephant';
+import hat from '@iconify-icons/fluent-emoji-flat/graduation-cap';
+import medal from '@iconify-icons/fluent-emoji-flat/military-medal';
+import hamster from '@iconify-icons/fluent-emoji-flat/hamster';
+import monkey from '@iconify-icons/fluent-emoji-flat/monkey-face';
+import mouse from '@iconify-icons/fluent-emoji-flat/mouse-face';
+import book from '@iconify-icons/fluent-emoji-flat/open-book';
+import owl from '@iconify-icons/fluent-emoji-flat/owl';
+import { memo } from 'react';
+import { SvgXml } from 'react-native-svg';
+
+import { square } from '../shapes';
+
+const ART = { monkey, elephant, owl, hamster, mouse, hat, medal, book };
+
+export const Emoji = memo(function Emoji({ name, size }) {
+  const { width, height, body } = ART[name];
+  return <SvgXml xml={`<svg viewBox="0 0 ${width} ${height}">${body}</svg>`} {...square(size)} />;
+});

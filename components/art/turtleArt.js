@@ -1,0 +1,29 @@
+// The turtle from above, facing up, as SVG markup in a 100 × 100 box. The tip of its tail, at the
+// middle of the bottom edge, is the pen.
+
+const SKIN = '#8FD16A';
+const OUTLINE = '#2E6B34';
+const SHELL = '#3FA052';
+const PLATE = '#6CC271';
+const EYE = '#FFFFFF';
+const PUPIL = '#20301F';
+const CHEEK = '#F7A399';
+
+const mirrored = (half) => `${half}<g transform="matrix(-1 0 0 1 100 0)">${half}</g>`;
+
+export const TURTLE_ART = `
+<g stroke="${OUTLINE}" stroke-width="2" stroke-linejoin="round" stroke-linecap="round">
+  <path d="M44.5 79Q46.5 91 50 98.5Q53.5 91 55.5 79Z" fill="${SKIN}"/>
+  ${mirrored(`
+    <path d="M35 41C29 32 17 32 13 42C12 46 15 47.5 19 47C24 46.5 27 49 30 53Z" fill="${SKIN}"/>
+    <path d="M31 67C25 69 22 76 24.5 80C27 84 35 82 39 76Z" fill="${SKIN}"/>`)}
+  <path d="M50 7.5C60 7.5 65 15 65 23C65 30 60 33 59 40H41C40 33 35 30 35 23C35 15 40 7.5 50 7.5Z" fill="${SKIN}"/>
+  <ellipse cx="50" cy="58" rx="23" ry="25" fill="${SHELL}"/>
+  <path d="M50 46L60 52V64L50 70L40 64V52Z" fill="${PLATE}"/>
+  <path d="M50 46V34M50 70V82M60 52L70 46M40 52L30 46M60 64L70 70M40 64L30 70" fill="none"/>
+  <path d="M46.5 13.5Q50 11 53.5 13.5" fill="none" stroke-width="1.5"/>
+</g>
+${mirrored(`
+  <circle cx="39.5" cy="27" r="2.3" fill="${CHEEK}"/>
+  <circle cx="43.8" cy="20.5" r="4.8" fill="${EYE}"/>
+  <circle cx="44.2" cy="19.3" r="2.8" fill="${PUPIL}"/>`)}`;

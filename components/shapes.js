@@ -1,0 +1,22 @@
+// Small pieces of geometry that pictures share.
+
+import { StyleSheet } from 'react-native';
+
+export const square = (size) => ({ width: size, height: size });
+
+export const disc = (size) => ({ ...square(size), borderRadius: size / 2 });
+
+/** Path data for round dots at the given [x, y] points. */
+export function dotsPath(points, radius) {
+  const arc = (dx) => `a${radius} ${radius} 0 1 0 ${dx} 0`;
+  return points
+    .map(([x, y]) => `M${x - radius} ${y}${arc(2 * radius)}${arc(-2 * radius)}z`)
+    .join('');
+}
+
+export const common = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  // Covers its parent and lets every touch through.
+  veil: { position: 'absolute', left: 0, top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  pinned: { position: 'absolute', pointerEvents: 'none' },
+});

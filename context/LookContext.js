@@ -1,0 +1,73 @@
+// The look's tokens, in light and dark. LOOK.md says what they are for.
+
+import { createContext, use, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export const INKS = [
+  { name: 'blue', color: '#0072B2' },
+  { name: 'violet', color: '#5B2A9D' },
+  { name: 'pink', color: '#CC5C9E' },
+  { name: 'red', color: '#D9480F' },
+  { name: 'gold', color: '#BD8000' },
+  { name: 'green', color: '#009E73' },
+  { name: 'sky blue', color: '#2394CF' },
+  { name: 'black', color: '#26262B' },
+];
+
+export const gaps = { tight: 8, snug: 13, roomy: 21, wide: 34, vast: 55 };
+export const radii = { slight: 4, soft: 8, round: 12, plump: 16 };
+
+const CONSTANT_COLORS = {
+  onPaper: '#26262B',
+  faintOnPaper: '#84848C',
+  onAccent: '#FFFFFF',
+  green: '#1E9150',
+  amber: '#FBBF24',
+  amberEdge: '#8A5A00',
+  red: '#DC2F2F',
+  shadow: 'rgba(0, 0, 0, 0.3)',
+};
+
+export const PALETTES = {
+  light: {
+    ...CONSTANT_COLORS,
+    ground: '#ECECEE',
+    button: '#FFFFFF',
+    quietButton: '#DCDCE0',
+    hairline: 'rgba(0, 0, 0, 0.16)',
+    glyph: '#26262B',
+    paper: '#FFFEFA',
+    shelf: '#55555D',
+    blue: '#2F74E8',
+  },
+  dark: {
+    ...CONSTANT_COLORS,
+    ground: '#0E0E10',
+    button: '#2C2C31',
+    quietButton: '#1B1B1F',
+    hairline: 'rgba(255, 255, 255, 0.2)',
+    glyph: '#F0F0F2',
+    paper: '#F7F5EE',
+    shelf: '#2C2C31',
+    blue: '#60A5FA',
+  },
+};
+
+const LookContext = createContext(null);
+
+export function LookProvider({ children }) {
+  const colors = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const calm = useReducedMotion();
+  const look = useMemo(() => ({ colors, calm }), [colors, calm]);
+  return <LookContext value={look}>{children}</LookContext>;
+}
+
+/** { colors, calm }, where `calm` means that the device asks for reduced motion. */
+export const useLook = () => use(LookContext);
+
+/** The StyleSheet that a file's `stylesFor(colors)` makes, remade only when the look changes. */
+export function useLookStyles(stylesFor) {
+  const { colors } = useLook();
+  return useMemo(() => stylesFor(colors), [stylesFor, colors]);
+}

@@ -1,0 +1,42 @@
+// The engine, wired to the device and handed to React.
+
+import { createContext, use, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { createToy } from '../engine/toy';
+import { onBackButton } from '../services/backButton';
+import { onForegroundChange } from '../services/foreground';
+import { keepStored } from '../services/keeping';
+import { useLayout } from './LayoutContext';
+
+const ToyContext = createContext(null);
+
+export function ToyProvider({ device, children }) {
+  const [toy] = useState(() => createToy(device));
+  const { canvas } = useLayout();
+  const isOverlaid = useStore(toy.store, ({ view }) => view !== 'drawing');
+
+  useLayoutEffect(() => toy.setPaper(canvas), [toy, canvas]);
+  useEffect(() => onForegroundChange(toy.setForeground), [toy]);
+  useEffect(() => (isOverlaid ? onBackButton(toy.backToDrawing) : undefined), [toy, isOverlaid]);
+  useEffect(() => {
+    keepStored({ toy, storage: device.storage, clock: device.clock });
+  }, [toy, device]);
+
+  return <ToyContext value={toy}>{children}</ToyContext>;
+}
+
+export const useToy = () => use(ToyContext);
+
+/** Part of the toy's state. The component renders again when that part changes. */
+export const useToyState = (select) => useStore(useToy().store, select);
+
+/** Calls `react` when part of the state changes, without rendering. Ticks reach buttons this way. */
+export function useToyChange(select, react) {
+  const { store } = useToy();
+  const onState = useEffectEvent((state, before) => {
+    const value = select(state);
+    if (!Object.is(value, select(before))) react(value);
+  });
+  useEffect(() => store.subscribe((state, before) => onState(state, before)), [store]);
+}

@@ -1,0 +1,81 @@
+// Where the canvas and every button go, for any window. All boxes are in points from the
+// window's top left corner.
+
+import { FRIEND_IDS } from '../engine/friends';
+import { gaps } from './LookContext';
+
+export const DRAWING_BUTTONS = ['step', 'left', 'right', 'color', 'size', 'dice', 'center'];
+export const KEEPING_BUTTONS = ['rake', 'album'];
+
+const ROW_PLACES = 7;
+const PHONE_MARGIN = 4;
+
+const clamp = (least, value, most) => Math.floor(Math.max(least, Math.min(value, most)));
+
+function safeBox(window, insets, margin) {
+  const [left, top, right, bottom] = ['left', 'top', 'right', 'bottom'].map((side) =>
+    Math.max(insets[side], margin),
+  );
+  return { left, top, width: window.width - left - right, height: window.height - top - bottom };
+}
+
+function line(buttons, { left, top }, { across = 0, down = 0 }) {
+  return Object.fromEntries(
+    buttons.map((button, at) => [button, { left: left + at * across, top: top + at * down }]),
+  );
+}
+
+/** Friends down the left edge and controls along the bottom, with Rake and Album set apart. */
+function tablet(window, insets) {
+  const safe = safeBox(window, insets, gaps.snug);
+  const size = clamp(64, Math.min(safe.width / 10.8, safe.height / 9), 92);
+  const bar = size + gaps.snug;
+  const canvas = {
+    left: safe.left + bar,
+    top: safe.top,
+    width: safe.width - bar,
+    height: safe.height - bar,
+  };
+  const top = safe.top + safe.height - size;
+  const across = Math.min(bar, (safe.width - size - gaps.wide) / 8);
+  const rakeLeft = safe.left + safe.width - size - across;
+  const stepLeft = Math.min(canvas.left, rakeLeft - gaps.wide - 7 * across);
+  const down = Math.min(size + gaps.wide, canvas.height / FRIEND_IDS.length);
+  const friendsTop = canvas.top + (canvas.height - 4 * down - size) / 2;
+  const spots = {
+    ...line(FRIEND_IDS, { left: safe.left, top: friendsTop }, { down }),
+    ...line(DRAWING_BUTTONS, { left: stepLeft, top }, { across }),
+    ...line(KEEPING_BUTTONS, { left: rakeLeft, top }, { across }),
+  };
+  return { size, canvas, spots };
+}
+
+/** Two rows of seven: the friends, Rake and Album above the drawing buttons. */
+function phone(window, insets) {
+  const safe = safeBox(window, insets, PHONE_MARGIN);
+  const size = clamp(44, Math.min(safe.width / 7.4, safe.height / 9), 72);
+  const across = Math.min(size + gaps.roomy, (safe.width - size) / (ROW_PLACES - 1));
+  const down = size + (safe.height > safe.width ? gaps.tight : PHONE_MARGIN);
+  const spare = (safe.width - size - (ROW_PLACES - 1) * across) / 2;
+  const left = safe.left + spare;
+  const top = safe.top + safe.height - size - down;
+  const rakeLeft = left + FRIEND_IDS.length * across + Math.min(spare, 2 * gaps.vast);
+  const spots = {
+    ...line(FRIEND_IDS, { left, top }, { across }),
+    ...line(KEEPING_BUTTONS, { left: rakeLeft, top }, { across }),
+    ...line(DRAWING_BUTTONS, { left, top: top + down }, { across }),
+  };
+  return { size, canvas: { ...safe, height: safe.height - 2 * down }, spots };
+}
+
+const wholePoints = (box) =>
+  Object.fromEntries(Object.entries(box).map(([side, value]) => [side, Math.round(value)]));
+
+/** Returns the buttons' `size`, the `canvas` box, and each button's corner in `spots`. */
+export function arrange(window, insets) {
+  const isRoomy = window.width >= 700 && window.height >= 540;
+  const { size, spots, ...boxes } = (isRoomy ? tablet : phone)(window, insets);
+  const canvas = wholePoints({ ...boxes.canvas, height: Math.max(boxes.canvas.height, size) });
+  const info = { left: canvas.left + canvas.width - size, top: canvas.top };
+  return { size, canvas, spots: { ...spots, info } };
+}

@@ -1,0 +1,16 @@
+// Where a page lies in the album, leaving room below for the dots.
+
+import { useMemo } from 'react';
+
+import { useLayout } from '../../../context/LayoutContext';
+import { gaps } from '../../../context/LookContext';
+
+export function usePageBox() {
+  const { canvas } = useLayout();
+  return useMemo(() => {
+    const margin = Math.min(canvas.width, canvas.height) > 450 ? gaps.wide : gaps.snug;
+    const foot = margin + gaps.roomy;
+    const [width, height] = [canvas.width - 2 * margin, canvas.height - margin - foot];
+    return { left: margin, top: margin, width, height: Math.max(height, 1) };
+  }, [canvas]);
+}

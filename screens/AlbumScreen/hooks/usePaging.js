@@ -1,0 +1,33 @@
+// Keeps the carousel and the album agreed on the page shown. The album owns it: the carousel
+// starts there, and reports back only while it is being swiped.
+
+import { useState } from 'react';
+
+import { useToy, useToyState } from '../../../context/ToyContext';
+import { shownIndexOf } from '../../../engine/album';
+
+const SWIPE_PT = 20;
+
+const needRealSwipe = (pan) => pan.activeOffsetX([-SWIPE_PT, SWIPE_PT]);
+
+export function usePaging() {
+  const toy = useToy();
+  const pages = useToyState((state) => state.pages);
+  const shownIndex = useToyState(shownIndexOf);
+  // A deletion that times out in mid-swipe must not shift the pages under the finger.
+  const [pagesInHand, setPagesInHand] = useState(null);
+  const data = pagesInHand ?? pages;
+  const show = (position) => toy.showPage(data[Math.round(position)]?.id);
+
+  return {
+    data,
+    defaultIndex: shownIndex,
+    onConfigurePanGesture: needRealSwipe,
+    onScrollStart: () => setPagesInHand(data),
+    onProgressChange: (position) => pagesInHand && show(position),
+    onSnapToItem: (index) => {
+      show(index);
+      setPagesInHand(null);
+    },
+  };
+}

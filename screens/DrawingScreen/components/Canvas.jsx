@@ -1,0 +1,47 @@
+// The paper, and all that lies on it, clipped to its edge. None of it takes touches.
+
+import { StyleSheet, View } from 'react-native';
+
+import { common } from '../../../components/shapes';
+import { useLayout } from '../../../context/LayoutContext';
+import { radii, useLookStyles } from '../../../context/LookContext';
+import { useToyState } from '../../../context/ToyContext';
+import { CameraFlash } from './CameraFlash';
+import { Classroom } from './Classroom';
+import { Ink } from './Ink';
+import { Turtle } from './Turtle';
+import { TurtlePointer } from './TurtlePointer';
+
+function Paper({ children }) {
+  const styles = useLookStyles(stylesFor);
+  const { canvas } = useLayout();
+  const busy = useToyState((state) => state.busy);
+  return (
+    <View testID="canvas" aria-busy={busy} style={[common.pinned, canvas, styles.paper]}>
+      {children}
+      <View style={[common.veil, styles.edge]} />
+    </View>
+  );
+}
+
+export function Canvas() {
+  return (
+    <Paper>
+      <Ink />
+      <Turtle />
+      <Classroom />
+      <TurtlePointer />
+      <CameraFlash />
+    </Paper>
+  );
+}
+
+const stylesFor = (colors) =>
+  StyleSheet.create({
+    paper: { backgroundColor: colors.paper, borderRadius: radii.plump, overflow: 'hidden' },
+    edge: {
+      borderRadius: radii.plump,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.hairline,
+    },
+  });

@@ -1,0 +1,94 @@
+// The nine controls.
+
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { ControlPicture } from '../../../components/art/ControlPicture';
+import { DiceFace } from '../../../components/art/DiceFace';
+import { Glyph } from '../../../components/art/Glyph';
+import { common, disc } from '../../../components/shapes';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLook } from '../../../context/LookContext';
+import { useToyState } from '../../../context/ToyContext';
+import { BarButton } from './BarButton';
+import { CenterButton, ColorButton, SizeButton, TurtleButton } from './TurtleButtons';
+
+/** A set dice is armed: amber, rimmed and tilted, as if in mid-roll. */
+function DiceButton() {
+  const { colors } = useLook();
+  const { size } = useLayout();
+  const count = useToyState(({ turtle }) => turtle.diceCount);
+  const isArmed = count > 1;
+  const armed = { backgroundColor: colors.amber, borderColor: colors.amberEdge, borderWidth: 2 };
+  return (
+    <BarButton id="dice" detail={count} tone={isArmed && armed}>
+      <View testID="dice-face" style={{ transform: [{ rotate: isArmed ? '-10deg' : '0deg' }] }}>
+        <DiceFace count={count} size={size * 0.8} />
+      </View>
+    </BarButton>
+  );
+}
+
+function RakeButton() {
+  const { colors } = useLook();
+  const { size } = useLayout();
+  const canDelete = useToyState(({ view }) => view === 'album');
+  return (
+    <BarButton
+      id="rake"
+      tone={{ backgroundColor: canDelete ? colors.button : colors.quietButton }}
+      ringColor={canDelete ? colors.red : colors.faintOnPaper}
+    >
+      <ControlPicture name="rake" size={size} />
+    </BarButton>
+  );
+}
+
+function SaveWarning() {
+  const { colors } = useLook();
+  const size = useLayout().size * 0.42;
+  const corner = { right: 0, top: 0, backgroundColor: colors.amber };
+  return (
+    <View testID="save-warning" style={[common.pinned, disc(size), common.centred, corner]}>
+      <Glyph name="alert" size={size * 0.72} color={colors.onPaper} />
+    </View>
+  );
+}
+
+function AlbumButton() {
+  const { colors } = useLook();
+  const { size } = useLayout();
+  const isOpen = useToyState(({ view }) => view === 'album');
+  const saveFailed = useToyState((state) => state.saveFailed);
+  return (
+    <BarButton
+      id="album"
+      detail={[isOpen && 'open', saveFailed && 'saving failed'].filter(Boolean).join(', ')}
+      tone={{ backgroundColor: isOpen ? colors.red : colors.quietButton }}
+      ringColor={colors.red}
+      marks={saveFailed && <SaveWarning />}
+    >
+      <ControlPicture
+        name={isOpen ? 'openAlbum' : 'album'}
+        size={size}
+        color={isOpen ? colors.onAccent : colors.glyph}
+      />
+    </BarButton>
+  );
+}
+
+export const ControlBar = memo(function ControlBar() {
+  return (
+    <>
+      <TurtleButton id="step" />
+      <TurtleButton id="left" />
+      <TurtleButton id="right" />
+      <ColorButton />
+      <SizeButton />
+      <DiceButton />
+      <CenterButton />
+      <RakeButton />
+      <AlbumButton />
+    </>
+  );
+});

@@ -1,0 +1,34 @@
+// The five friends.
+
+import { memo } from 'react';
+
+import { FriendPicture } from '../../../components/art/FriendPicture';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLook } from '../../../context/LookContext';
+import { useToyState } from '../../../context/ToyContext';
+import { FRIEND_IDS } from '../../../engine/friends';
+import { BarButton } from './BarButton';
+import { RunMarks } from './RunMarks';
+
+const STATE_LABELS = { untrained: 'untrained', inSchool: 'in school', trained: 'trained' };
+
+function FriendButton({ id }) {
+  const { colors } = useLook();
+  const { size } = useLayout();
+  const state = useToyState(({ friends }) => friends[id].state);
+  return (
+    <BarButton
+      id={id}
+      detail={STATE_LABELS[state]}
+      tone={state === 'inSchool' && { backgroundColor: colors.green }}
+      ringColor={state === 'inSchool' ? colors.amber : colors.green}
+      marks={<RunMarks button={id} canWait />}
+    >
+      <FriendPicture id={id} state={state} size={size} />
+    </BarButton>
+  );
+}
+
+export const FriendsBar = memo(function FriendsBar() {
+  return FRIEND_IDS.map((id) => <FriendButton key={id} id={id} />);
+});

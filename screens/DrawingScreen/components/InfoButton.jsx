@@ -1,0 +1,22 @@
+// The small icon in the canvas's corner that opens the adults' reference when held.
+
+import { ControlPicture } from '../../../components/art/ControlPicture';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLook } from '../../../context/LookContext';
+import { useToyState } from '../../../context/ToyContext';
+import { pupilOf } from '../../../engine/friends';
+import { BarButton } from './BarButton';
+
+const BARE = { backgroundColor: 'transparent', borderWidth: 0 };
+
+export function InfoButton() {
+  const { colors } = useLook();
+  const { size } = useLayout();
+  const isOnLessonStrip = useToyState(({ friends }) => pupilOf(friends) !== null);
+  const color = isOnLessonStrip ? colors.onAccent : colors.faintOnPaper;
+  return (
+    <BarButton id="info" tone={BARE} ringColor={color}>
+      <ControlPicture name="info" size={Math.max(34, size * 0.5)} color={color} />
+    </BarButton>
+  );
+}

@@ -1,0 +1,57 @@
+// While the turtle is off the canvas, a marker on the edge that points to it.
+
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Glyph } from '../../../components/art/Glyph';
+import { TurtlePicture } from '../../../components/art/TurtlePicture';
+import { common, disc, square } from '../../../components/shapes';
+import { useLayout } from '../../../context/LayoutContext';
+import { INKS, useLook } from '../../../context/LookContext';
+import { useToyState } from '../../../context/ToyContext';
+import { isTurtleLost } from '../../../engine/viewport';
+
+const Arrow = memo(function Arrow({ size, color }) {
+  const { colors } = useLook();
+  return (
+    <View style={{ alignItems: 'center' }}>
+      <Glyph name="triangle" size={size * 0.3} color={color} />
+      <View style={[disc(size * 0.6), { backgroundColor: colors.paper }]}>
+        <TurtlePicture size={size * 0.6} color={color} />
+      </View>
+    </View>
+  );
+});
+
+function Marker() {
+  const { canvas, size: buttonSize } = useLayout();
+  const { x, y, colorIndex } = useToyState((state) => state.turtle);
+  const size = buttonSize * 1.1;
+  const [reachX, reachY] = [(canvas.width - size) / 2, (canvas.height - size) / 2];
+  const toEdge = 1 / Math.max(Math.abs(x) / reachX, Math.abs(y) / reachY);
+  const transform = [
+    { translateX: x * toEdge },
+    { translateY: y * toEdge },
+    { rotate: `${Math.atan2(x, -y)}rad` },
+  ];
+  return (
+    <View
+      testID="turtle-pointer"
+      accessible
+      role="img"
+      aria-label="The turtle is off the canvas"
+      style={[
+        common.pinned,
+        square(size),
+        common.centred,
+        { left: reachX, top: reachY, transform },
+      ]}
+    >
+      <Arrow size={size} color={INKS[colorIndex].color} />
+    </View>
+  );
+}
+
+export function TurtlePointer() {
+  return useToyState(isTurtleLost) ? <Marker /> : null;
+}

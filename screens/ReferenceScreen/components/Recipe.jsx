@@ -1,0 +1,47 @@
+// A recipe, in the pictures that the lesson strip uses.
+
+import { StyleSheet, View } from 'react-native';
+
+import { CommandPicture } from '../../../components/art/CommandPicture';
+import { labelOf } from '../../../components/labels';
+import { gaps, radii, useLookStyles } from '../../../context/LookContext';
+import { Prose } from './Prose';
+
+const PICTURE_PT = 44;
+
+export function Recipe({ title, note, lines }) {
+  const styles = useLookStyles(stylesFor);
+  return (
+    <View style={styles.card}>
+      <Prose kind="name">{title}</Prose>
+      <Prose>{note}</Prose>
+      {lines.map(({ teach, presses }, line) => (
+        <View key={line} style={styles.line}>
+          <View style={styles.instruction}>
+            <Prose>{teach ? `Teach ${labelOf(teach)}` : 'Rake, then'}</Prose>
+          </View>
+          <View style={styles.presses}>
+            {presses.map((command, at) => (
+              <CommandPicture key={at} command={command} size={PICTURE_PT} />
+            ))}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const stylesFor = (colors) =>
+  StyleSheet.create({
+    card: {
+      gap: gaps.tight,
+      padding: gaps.snug,
+      backgroundColor: colors.button,
+      borderRadius: radii.round,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.hairline,
+    },
+    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gaps.tight },
+    instruction: { minWidth: 120 },
+    presses: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
+  });

@@ -20,9 +20,10 @@ export const radii = { slight: 4, soft: 8, round: 12, plump: 16 };
 
 const CONSTANT_COLORS = {
   onPaper: '#26262B',
-  faintOnPaper: '#84848C',
+  faintOnPaper: '#73737B',
   onAccent: '#FFFFFF',
   green: '#1E9150',
+  greenWash: 'rgba(30, 145, 80, 0.22)',
   amber: '#FBBF24',
   amberEdge: '#8A5A00',
   red: '#DC2F2F',

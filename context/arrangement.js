@@ -57,9 +57,10 @@ function phone(window, insets) {
   const across = Math.min(size + gaps.roomy, (safe.width - size) / (ROW_PLACES - 1));
   const down = size + (safe.height > safe.width ? gaps.tight : PHONE_MARGIN);
   const spare = (safe.width - size - (ROW_PLACES - 1) * across) / 2;
-  const left = safe.left + spare;
+  const apart = Math.min(spare, gaps.vast);
+  const left = safe.left + spare - apart / 2;
   const top = safe.top + safe.height - size - down;
-  const rakeLeft = left + FRIEND_IDS.length * across + Math.min(spare, 2 * gaps.vast);
+  const rakeLeft = left + FRIEND_IDS.length * across + apart;
   const spots = {
     ...line(FRIEND_IDS, { left, top }, { across }),
     ...line(KEEPING_BUTTONS, { left: rakeLeft, top }, { across }),

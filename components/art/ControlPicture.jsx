@@ -6,14 +6,11 @@ import Animated from 'react-native-reanimated';
 import { INKS, useLook } from '../../context/LookContext';
 import { common, disc } from '../shapes';
 import { DiceFace } from './DiceFace';
+import { DRAWN_ICONS, DrawnIcon } from './DrawnIcon';
 import { Glyph } from './Glyph';
 
 const GLYPHS = {
   step: 'arrow-up-bold',
-  left: 'arrow-u-left-top-bold',
-  right: 'arrow-u-right-top-bold',
-  center: 'image-filter-center-focus-strong',
-  rake: 'rake',
   album: 'camera',
   openAlbum: 'book-open-page-variant',
   info: 'information-outline',
@@ -53,5 +50,6 @@ export function ControlPicture({ name, size, color }) {
   if (name === 'color') return <ColorPicture size={size} />;
   if (name === 'size') return <SizePicture size={size} color={tint} />;
   if (name === 'dice') return <DiceFace count={3} size={size * 0.8} />;
-  return <Glyph name={GLYPHS[name]} size={size * 0.62} color={tint} />;
+  if (name in DRAWN_ICONS) return <DrawnIcon name={name} size={size * 0.8} color={tint} />;
+  return <Glyph name={GLYPHS[name]} size={size * (name === 'step' ? 0.8 : 0.62)} color={tint} />;
 }

@@ -21,9 +21,9 @@ export const TURTLE_ART = `
   <ellipse cx="50" cy="58" rx="23" ry="25" fill="${SHELL}"/>
   <path d="M50 46L60 52V64L50 70L40 64V52Z" fill="${PLATE}"/>
   <path d="M50 46V34M50 70V82M60 52L70 46M40 52L30 46M60 64L70 70M40 64L30 70" fill="none"/>
-  <path d="M46.5 13.5Q50 11 53.5 13.5" fill="none" stroke-width="1.5"/>
+  <path d="M45.5 25Q50 29.5 54.5 25" fill="none" stroke-width="1.5"/>
 </g>
 ${mirrored(`
-  <circle cx="39.5" cy="27" r="2.3" fill="${CHEEK}"/>
-  <circle cx="43.8" cy="20.5" r="4.8" fill="${EYE}"/>
-  <circle cx="44.2" cy="19.3" r="2.8" fill="${PUPIL}"/>`)}`;
+  <circle cx="40" cy="24.8" r="2.3" fill="${CHEEK}"/>
+  <circle cx="44.2" cy="17.2" r="4.6" fill="${EYE}"/>
+  <circle cx="44.6" cy="16.3" r="2.8" fill="${PUPIL}"/>`)}`;

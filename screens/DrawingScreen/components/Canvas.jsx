@@ -28,8 +28,8 @@ export function Canvas() {
   return (
     <Paper>
       <Ink />
-      <Turtle />
       <Classroom />
+      <Turtle />
       <TurtlePointer />
       <CameraFlash />
     </Paper>

@@ -18,18 +18,18 @@ function Lesson({ pupil }) {
   const size = Math.round(Math.max(32, buttonSize * 0.6));
   const pitch = size * COMMAND_PITCH;
   // The pupil heads the strip, and the info icon keeps the far corner.
-  const places = Math.floor((canvas.width - buttonSize - 2 * gaps.tight - size) / pitch);
+  const places = Math.floor((canvas.width - buttonSize - gaps.roomy - size) / pitch);
   const isCut = pupil.program.length > places;
   const shown = pupil.program.slice(-Math.max(1, isCut ? places - 1 : places));
   return (
     <View style={[common.veil, styles.frame, { borderWidth: Math.round(buttonSize / 9) }]}>
-      <View testID="lesson" style={[styles.strip, { height: Math.max(buttonSize, size * 1.4) }]}>
+      <View testID="lesson" style={[styles.strip, { height: size * 1.4 }]}>
         <View style={[disc(size), styles.pupil]}>
           <FriendPicture id={pupil.id} state={pupil.state} size={size} />
         </View>
         {isCut && (
           <View style={[common.centred, { width: pitch }]}>
-            <Glyph name="dots-horizontal" size={size * 0.8} color={colors.onAccent} />
+            <Glyph name="dots-horizontal" size={size * 0.8} color={colors.onPaper} />
           </View>
         )}
         {shown.map((command) => (
@@ -47,7 +47,7 @@ export function Classroom() {
 
 const stylesFor = (colors) =>
   StyleSheet.create({
-    frame: { borderColor: colors.green, borderRadius: radii.plump, borderTopWidth: 0 },
-    strip: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.green },
-    pupil: { marginRight: gaps.snug, backgroundColor: colors.paper },
+    frame: { borderColor: colors.green, borderRadius: radii.plump },
+    strip: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.greenWash },
+    pupil: { marginHorizontal: gaps.tight, backgroundColor: colors.green },
   });

@@ -3,8 +3,6 @@
 import { ControlPicture } from '../../../components/art/ControlPicture';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLook } from '../../../context/LookContext';
-import { useToyState } from '../../../context/ToyContext';
-import { pupilOf } from '../../../engine/friends';
 import { BarButton } from './BarButton';
 
 const BARE = { backgroundColor: 'transparent', borderWidth: 0 };
@@ -12,8 +10,7 @@ const BARE = { backgroundColor: 'transparent', borderWidth: 0 };
 export function InfoButton() {
   const { colors } = useLook();
   const { size } = useLayout();
-  const isOnLessonStrip = useToyState(({ friends }) => pupilOf(friends) !== null);
-  const color = isOnLessonStrip ? colors.onAccent : colors.faintOnPaper;
+  const color = colors.faintOnPaper;
   return (
     <BarButton id="info" tone={BARE} ringColor={color}>
       <ControlPicture name="info" size={Math.max(34, size * 0.5)} color={color} />

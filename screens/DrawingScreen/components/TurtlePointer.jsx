@@ -7,17 +7,18 @@ import { Glyph } from '../../../components/art/Glyph';
 import { TurtlePicture } from '../../../components/art/TurtlePicture';
 import { common, disc, square } from '../../../components/shapes';
 import { useLayout } from '../../../context/LayoutContext';
-import { INKS, useLook } from '../../../context/LookContext';
+import { useLook } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { isTurtleLost } from '../../../engine/viewport';
 
-const Arrow = memo(function Arrow({ size, color }) {
+// In the blue of Center's pulse, since that is the button that fetches the turtle.
+const Arrow = memo(function Arrow({ size }) {
   const { colors } = useLook();
   return (
     <View style={{ alignItems: 'center' }}>
-      <Glyph name="triangle" size={size * 0.3} color={color} />
-      <View style={[disc(size * 0.6), { backgroundColor: colors.paper }]}>
-        <TurtlePicture size={size * 0.6} color={color} />
+      <Glyph name="triangle" size={size * 0.34} color={colors.blue} />
+      <View style={[disc(size * 0.62), { marginTop: -size * 0.1, backgroundColor: colors.blue }]}>
+        <TurtlePicture size={size * 0.62} color={colors.blue} />
       </View>
     </View>
   );
@@ -25,7 +26,7 @@ const Arrow = memo(function Arrow({ size, color }) {
 
 function Marker() {
   const { canvas, size: buttonSize } = useLayout();
-  const { x, y, colorIndex } = useToyState((state) => state.turtle);
+  const { x, y } = useToyState((state) => state.turtle);
   const size = buttonSize * 1.1;
   const [reachX, reachY] = [(canvas.width - size) / 2, (canvas.height - size) / 2];
   const toEdge = 1 / Math.max(Math.abs(x) / reachX, Math.abs(y) / reachY);
@@ -47,7 +48,7 @@ function Marker() {
         { left: reachX, top: reachY, transform },
       ]}
     >
-      <Arrow size={size} color={INKS[colorIndex].color} />
+      <Arrow size={size} />
     </View>
   );
 }

@@ -12,6 +12,9 @@ import DrawingScreen from './screens/DrawingScreen';
 import ReferenceScreen from './screens/ReferenceScreen';
 import { device as realDevice } from './services/device';
 
+// A phone set to a right-to-left language would otherwise mirror the layout, ink and all.
+const ROOT_STYLE = { flex: 1, direction: 'ltr' };
+
 function Overlay() {
   const view = useToyState((state) => state.view);
   if (view === 'album') return <AlbumScreen />;
@@ -20,7 +23,7 @@ function Overlay() {
 
 export default function App({ device = realDevice }) {
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={ROOT_STYLE}>
       <SafeAreaProvider>
         <LookProvider>
           <LayoutProvider>

@@ -1,6 +1,6 @@
 // Small pieces of geometry that pictures share.
 
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 export const square = (size) => ({ width: size, height: size });
 
@@ -19,4 +19,6 @@ export const common = StyleSheet.create({
   // Covers its parent and lets every touch through.
   veil: { position: 'absolute', left: 0, top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   pinned: { position: 'absolute', pointerEvents: 'none' },
+  // Painted apart from what it overlaps. A phone does that for every view; a browser must be asked.
+  ownLayer: Platform.select({ web: { willChange: 'transform' }, default: {} }),
 });

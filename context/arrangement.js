@@ -4,8 +4,8 @@
 import { FRIEND_IDS } from '../engine/friends';
 import { gaps } from './LookContext';
 
-export const DRAWING_BUTTONS = ['step', 'left', 'right', 'color', 'size', 'dice', 'center'];
-export const KEEPING_BUTTONS = ['rake', 'album'];
+const DRAWING_BUTTONS = ['step', 'left', 'right', 'color', 'size', 'dice', 'center'];
+const KEEPING_BUTTONS = ['rake', 'album'];
 
 const ROW_PLACES = 7;
 const PHONE_MARGIN = 4;

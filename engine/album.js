@@ -16,6 +16,10 @@ export const unpackPage = (page) => ({ ...page, segments: unpackSegments(page.se
 export const shownIndexOf = ({ pages, shownPageId }) =>
   pages.findIndex(({ id }) => id === shownPageId);
 
+/** In album view the buttons that draw are asleep: dimmed, and refusing every press. */
+export const isAsleep = ({ view }, button) =>
+  view === 'album' && !['rake', 'album', 'undo'].includes(button);
+
 export function createAlbum({ store, clock, newId, drawing, school }) {
   const flash = createTimer(clock);
   let flashEndsAt = -Infinity;

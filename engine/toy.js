@@ -1,7 +1,7 @@
 // The whole toy: assembles the parts, and says what each button does in each view.
 // `clock` is { now, date, after } and `newId` makes ids. See services/ for the real ones.
 
-import { createAlbum } from './album';
+import { createAlbum, isAsleep } from './album';
 import { HINT, shake, withCues } from './cues';
 import { createDeletion } from './deletion';
 import { createDrawing } from './drawing';
@@ -48,15 +48,11 @@ export function createToy({ clock, newId }) {
       tap(button, heldMs) {
         if (button === 'undo') return deletion.undo();
         if (button === 'album') return backToDrawing();
-        if (button !== 'rake') return shake(button);
         if (heldMs >= ABANDONED_DELETE_MS) return;
         drawing.rake();
         backToDrawing();
       },
-      hold(button) {
-        if (button === 'album') return backToDrawing();
-        return button === 'rake' ? deletion.begin() : shake(button);
-      },
+      hold: (button) => (button === 'rake' ? deletion.begin() : backToDrawing()),
     },
     reference: {
       tap: (button) => (button === 'back' ? backToDrawing() : undefined),
@@ -65,10 +61,11 @@ export function createToy({ clock, newId }) {
   };
 
   function answer(gesture, button, heldMs) {
-    const { view, loaded, foreground } = store.getState();
-    if (!foreground) return;
-    const mustWait = !loaded && (isFriend(button) || button === 'album');
-    return cue(mustWait ? shake(button) : rules[view][gesture](button, heldMs));
+    const state = store.getState();
+    if (!state.foreground) return;
+    const mustWait = !state.loaded && (isFriend(button) || button === 'album');
+    if (mustWait || isAsleep(state, button)) return cue(shake(button));
+    return cue(rules[state.view][gesture](button, heldMs));
   }
 
   function cue(refusal) {

@@ -14,9 +14,8 @@
         overflow: hidden;
       }
 
-      /* A resting palm must not pan, zoom or select, which would cancel every other finger. */
+      /* A held finger must not select anything, which would cancel its press. */
       body {
-        touch-action: none;
         -webkit-user-select: none;
         user-select: none;
         -webkit-touch-callout: none;

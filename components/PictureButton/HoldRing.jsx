@@ -5,6 +5,7 @@ import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { useLook } from '../../context/LookContext';
 import { useToyChange } from '../../context/ToyContext';
+import { isAsleep } from '../../engine/album';
 import { HINT } from '../../engine/cues';
 import { HOLD_MS } from '../../engine/presses';
 import { hump, steadily, usePlayhead } from '../motion';
@@ -20,7 +21,7 @@ export function HoldRing({ button, size, color }) {
   const fill = useDerivedValue(() => Math.max(held.get(), 0.6 * hump(hint.get(), calm ? 1 : 2)));
 
   useToyChange(
-    (state) => state.held[button],
+    (state) => Boolean(state.held[button]) && !isAsleep(state, button),
     (isHeld) => held.set(isHeld ? steadily(1, HOLD_MS[button]) : 0),
   );
   useToyChange(

@@ -15,13 +15,17 @@ import { HoldRing } from './HoldRing';
 import { useButtonMotion } from './useButtonMotion';
 import { useFingers } from './useFingers';
 
+// In a browser the gesture hears these keys as a finger, so they must not click as well.
+function keepKeyFromClicking(event) {
+  if (event.key === 'Enter' || event.key === ' ') event.preventDefault();
+}
+
 /**
  * `detail` follows the button's name in its label. `tone` is a style for the disc. `children` are
- * the picture and `marks` lie over its rings. A `dimmed` button still answers, with a shake; a
- * `covered` one is out of the keyboard's reach.
+ * the picture and `marks` lie over its rings. A `covered` button is out of the keyboard's reach.
  */
 export function PictureButton(props) {
-  const { id, size, style, detail, tone, ringColor, dimmed, covered, marks, children } = props;
+  const { id, size, style, detail, tone, ringColor, covered, marks, children } = props;
   const toy = useToy();
   const { colors, calm } = useLook();
   const styles = useLookStyles(stylesFor);
@@ -38,30 +42,21 @@ export function PictureButton(props) {
       <Animated.View
         testID={id}
         aria-label={detail ? `${labelOf(id)}, ${detail}` : labelOf(id)}
-        tabIndex={covered ? -1 : 0}
         {...assistiveProps(actions)}
+        tabIndex={covered ? -1 : 0}
+        onKeyDown={keepKeyFromClicking}
         style={[square(size), style, motion.body]}
       >
-        <View style={[common.veil, dimmed && styles.dimmed]}>
-          <Animated.View style={[square(size), common.centred, motion.face]}>
-            <View style={[common.veil, disc(size), styles.disc, tone]} />
-            <Animated.View
-              testID={`halo-${id}`}
-              style={[
-                common.veil,
-                disc(size),
-                styles.halo,
-                { borderWidth: size * 0.1 },
-                motion.halo,
-              ]}
-            />
-            {canHold && !dimmed && (
-              <HoldRing button={id} size={size} color={ringColor ?? colors.green} />
-            )}
-            <View>{children}</View>
-            {marks}
-          </Animated.View>
-        </View>
+        <Animated.View testID={`face-${id}`} style={[common.veil, common.centred, motion.face]}>
+          <View style={[common.veil, disc(size), styles.disc, tone]} />
+          <Animated.View
+            testID={`halo-${id}`}
+            style={[common.veil, disc(size), styles.halo, { borderWidth: size * 0.1 }, motion.halo]}
+          />
+          {canHold && <HoldRing button={id} size={size} color={ringColor ?? colors.green} />}
+          <View>{children}</View>
+          {marks}
+        </Animated.View>
         {calm && (
           <Animated.View
             testID={`refusal-${id}`}
@@ -83,5 +78,4 @@ const stylesFor = (colors) =>
       borderColor: colors.hairline,
     },
     halo: { borderColor: colors.blue },
-    dimmed: { opacity: 0.3 },
   });

@@ -4,6 +4,7 @@ import { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reani
 
 import { useLook } from '../../context/LookContext';
 import { useToyChange } from '../../context/ToyContext';
+import { isAsleep } from '../../engine/album';
 import { BECKON, PULSE, SHAKE } from '../../engine/cues';
 import { hump, quickly, SOFT_SPRING, sway, usePlayhead } from '../motion';
 
@@ -11,12 +12,14 @@ const SHAKE_MS = 480;
 const CALM_SHAKE_MS = 900;
 const PULSE_MS = 360;
 const BECKON_MS = 1100;
+const ASLEEP_OPACITY = 0.3;
 const GLOWS = { working: 1, calling: 0.4 };
 
 export function useButtonMotion(button, size) {
   const { calm } = useLook();
   const pressed = useSharedValue(0);
   const glow = useSharedValue(0);
+  const opacity = useSharedValue(1);
   const [shake, playShake] = usePlayhead(calm ? CALM_SHAKE_MS : SHAKE_MS);
   const [pulse, playPulse] = usePlayhead(PULSE_MS);
   const [beckon, playBeckon] = usePlayhead(BECKON_MS);
@@ -30,6 +33,10 @@ export function useButtonMotion(button, size) {
     (role) => glow.set(quickly(GLOWS[role] ?? 0)),
   );
   useToyChange(
+    (state) => isAsleep(state, button),
+    (asleep) => opacity.set(quickly(asleep ? ASLEEP_OPACITY : 1)),
+  );
+  useToyChange(
     ({ cues }) => cues[button],
     ({ kind }) => ({ [SHAKE]: playShake, [PULSE]: playPulse, [BECKON]: playBeckon })[kind]?.(),
   );
@@ -39,9 +46,9 @@ export function useButtonMotion(button, size) {
       transform: [{ translateX: calm ? 0 : size * 0.13 * sway(shake.get(), 3) }],
     })),
     face: useAnimatedStyle(() => {
-      if (calm) return { opacity: 1 - 0.4 * pressed.get() };
+      if (calm) return { opacity: opacity.get() * (1 - 0.4 * pressed.get()) };
       const swell = 0.1 * glow.get() + 0.1 * hump(pulse.get()) + 0.25 * hump(beckon.get(), 2);
-      return { transform: [{ scale: 1 + swell - 0.12 * pressed.get() }] };
+      return { opacity: opacity.get(), transform: [{ scale: 1 + swell - 0.12 * pressed.get() }] };
     }),
     halo: useAnimatedStyle(() => ({
       opacity: Math.max(glow.get(), hump(pulse.get()), hump(beckon.get(), calm ? 1 : 2)),

@@ -22,7 +22,10 @@ export function Sheet({ paper, scale, box = { ...paper, left: 0, top: 0 }, child
     (points) => points / scale,
   );
   return (
-    <View collapsable={false} style={[common.pinned, { left, top, width, height }]}>
+    <View
+      collapsable={false}
+      style={[common.pinned, common.ownLayer, { left, top, width, height }]}
+    >
       <Svg width={width} height={height} viewBox={inUnits.join(' ')}>
         <G
           fill="none"

@@ -51,7 +51,7 @@ export default function AlbumScreen() {
       aria-label={hasPages ? `Picture ${index + 1} of ${count}` : 'Album'}
       style={[styles.shelf, canvas, opening]}
     >
-      {hasPages && <Pager key={`${canvas.width} ${canvas.height}`} />}
+      {hasPages && <Pager key={`${canvas.width} ${canvas.height}`} number={index + 1} />}
       {hasPages && <PageDots count={count} index={index} />}
       {isRead && count === 0 && <EmptyBook />}
       <SweptPage />

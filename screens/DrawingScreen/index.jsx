@@ -15,6 +15,7 @@ export default function DrawingScreen() {
   const view = useToyState((state) => state.view);
   return (
     <View aria-hidden={view === 'reference'} style={styles.screen}>
+      <View style={styles.ground} />
       <Canvas />
       <FriendsBar />
       <ControlBar />
@@ -26,5 +27,8 @@ export default function DrawingScreen() {
 
 const stylesFor = (colors) =>
   StyleSheet.create({
-    screen: { flex: 1, backgroundColor: colors.ground },
+    screen: { flex: 1 },
+    // In a browser a resting palm would pan the page and cancel every other finger. The rule is on
+    // a view of its own because, above the ink, it would cost time for every line on every frame.
+    ground: { flex: 1, backgroundColor: colors.ground, touchAction: 'none' },
   });

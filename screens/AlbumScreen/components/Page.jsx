@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { assistiveProps } from '../../../components/assistive';
 import { common } from '../../../components/shapes';
 import { gaps, radii, useLookStyles } from '../../../context/LookContext';
 import { useToy, useToyState } from '../../../context/ToyContext';
@@ -17,7 +16,7 @@ import { PagePicture } from './PagePicture';
 const SLOWEST_TAP_MS = 3_600_000;
 const WOBBLE_PT = 30;
 
-export const Page = memo(function Page({ page, carousel }) {
+export const Page = memo(function Page({ page }) {
   const toy = useToy();
   const styles = useLookStyles(stylesFor);
   const box = usePageBox();
@@ -37,21 +36,9 @@ export const Page = memo(function Page({ page, carousel }) {
     [toy, page.id],
   );
 
-  const actions = {
-    activate: () => toy.restorePage(page.id),
-    next: () => carousel.current.next(),
-    previous: () => carousel.current.prev(),
-  };
-
   return (
     <GestureDetector gesture={tap}>
-      <Animated.View
-        testID="page"
-        aria-label="Bring back this picture and its friends"
-        tabIndex={isShown ? 0 : -1}
-        {...assistiveProps(actions)}
-        style={[styles.page, box, doom.body]}
-      >
+      <Animated.View testID="page" style={[styles.page, box, doom.body]}>
         <PagePicture page={page} isInked={isInked} />
         <Dimmer style={doom.shade} />
         <Animated.View testID="page-outline" style={[common.veil, styles.outline, doom.outline]} />

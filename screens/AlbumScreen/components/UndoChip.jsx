@@ -1,7 +1,8 @@
 // The chip that keeps a page from being deleted. Its ring runs down with the time left.
 
-import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { ControlPicture } from '../../../components/art/ControlPicture';
@@ -44,6 +45,20 @@ function Chip({ size, isCounting }) {
   );
 }
 
+/**
+ * Catches touches at the chip's place, and outlasts the chip by a moment. A second or late tap
+ * meant for the chip would otherwise land on a page, and replace the child's drawing and friends.
+ * Android passes touches through a bare view, so it takes a gesture to stop them.
+ */
+function Backstop() {
+  const [gesture] = useState(() => Gesture.Tap());
+  return (
+    <GestureDetector gesture={gesture}>
+      <View style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+}
+
 export function UndoChip() {
   const { canvas, size: buttonSize } = useLayout();
   const page = usePageBox();
@@ -52,14 +67,9 @@ export function UndoChip() {
 
   const size = buttonSize * 2;
   const top = page.top + Math.max(gaps.snug, page.height * 0.1);
-  // The place outlasts the chip by a moment. A second or late tap meant for the chip would
-  // otherwise land on a page, and replace the child's drawing and friends.
   return (
-    <View
-      testID="undo-place"
-      collapsable={false}
-      style={[square(size), { position: 'absolute', top, left: (canvas.width - size) / 2 }]}
-    >
+    <View style={[square(size), { position: 'absolute', top, left: (canvas.width - size) / 2 }]}>
+      <Backstop />
       {canUndo(deletion) && <Chip size={size} isCounting={deletion.phase === 'counting'} />}
     </View>
   );

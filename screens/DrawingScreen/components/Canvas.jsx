@@ -1,5 +1,6 @@
 // The paper, and all that lies on it, clipped to its edge. None of it takes touches.
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { common } from '../../../components/shapes';
@@ -24,7 +25,7 @@ function Paper({ children }) {
   );
 }
 
-export function Canvas() {
+export const Canvas = memo(function Canvas() {
   return (
     <Paper>
       <Ink />
@@ -34,7 +35,7 @@ export function Canvas() {
       <CameraFlash />
     </Paper>
   );
-}
+});
 
 const stylesFor = (colors) =>
   StyleSheet.create({

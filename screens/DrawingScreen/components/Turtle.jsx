@@ -17,6 +17,7 @@ import { useViewport } from '../hooks/useViewport';
 
 const TURTLE_UNITS = 54;
 const SMALLEST_TURTLE_PT = 42;
+const MOVER = [common.pinned, common.ownLayer, { alignItems: 'center' }];
 
 const centredOn = (paper, { width, height }) => ({
   width,
@@ -40,7 +41,7 @@ const Stroke = memo(function Stroke({ glide, progress, paper, scale, color }) {
     };
   });
   return (
-    <Animated.View testID="stroke" style={[common.pinned, centredOn(paper, box), growth]}>
+    <Animated.View testID="stroke" style={[MOVER, centredOn(paper, box), growth]}>
       <View style={[box, { backgroundColor: color }]} />
     </Animated.View>
   );
@@ -66,7 +67,7 @@ const Body = memo(function Body({ glide, progress, paper, scale, ink }) {
       accessible
       role="img"
       aria-label={`Turtle, ${ink.name}`}
-      style={[common.pinned, centredOn(paper, square(2 * size)), { alignItems: 'center' }, pose]}
+      style={[MOVER, centredOn(paper, square(2 * size)), pose]}
     >
       <TurtlePicture size={size} color={ink.color} />
     </Animated.View>

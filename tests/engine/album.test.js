@@ -1,0 +1,150 @@
+import { FLASH_MS, unpackPage } from '../../engine/album';
+import { viewportOf } from '../../engine/viewport';
+import { pagesOf } from '../support/pictures';
+import { playground } from '../support/playground';
+import { textOf } from '../support/programs';
+
+describe('saving', () => {
+  test('keeps the picture, the canvas, the certificates and the turtle', () => {
+    const play = playground();
+    play.setPaper({ width: 960, height: 720 });
+    play.teach('monkey', 'step, color, right, step');
+    play.tap('album');
+    const { segments, friends, turtle, pages, flashing } = play.state;
+    expect(flashing).toBe(true);
+    expect(pages.map(unpackPage)).toEqual([
+      {
+        id: expect.any(String),
+        createdAt: play.clock.date(),
+        segments,
+        canvasW: 640,
+        canvasH: 480,
+        certificates: {
+          monkey: friends.monkey.program,
+          elephant: [],
+          owl: [],
+          hamster: [],
+          mouse: [],
+        },
+        finalTurtle: turtle,
+      },
+    ]);
+  });
+
+  test('works during a run and during school', () => {
+    const play = playground();
+    play.hold('owl');
+    play.start('12 step');
+    play.ticks(2);
+    play.tap('album');
+    play.finish();
+    play.press('left');
+    const page = unpackPage(play.state.pages[0]);
+    expect(page.segments).toHaveLength(3);
+    expect(textOf(page.certificates.owl)).toBe('12 step');
+    expect(play.lessonOf('owl')).toBe('12 step, left');
+    expect(play.state.segments).toHaveLength(12);
+  });
+
+  test('ignores presses made during the flash', () => {
+    const play = playground();
+    play.press('step');
+    play.touch('album', 50);
+    play.touch('album', 50);
+    play.touch('album', FLASH_MS);
+    expect(play.state).toMatchObject({ pages: { length: 1 }, flashing: false });
+    play.touch('album', 50);
+    expect(play.state.pages).toHaveLength(2);
+  });
+
+  test('shakes on an empty canvas and on a full album', () => {
+    const play = playground({ pages: pagesOf(199, () => 1) });
+    expect(play.savePage()).toEqual({ album: 'shake' });
+    play.press('step');
+    expect(play.savePage()).toBeUndefined();
+    expect(play.savePage()).toEqual({ album: 'shake' });
+    expect(play.state.pages).toHaveLength(200);
+  });
+});
+
+describe('album view', () => {
+  test('opens on the newest page every time', () => {
+    const play = playground({ pages: pagesOf(3) });
+    play.hold('album');
+    play.showPage('p1');
+    play.tap('album');
+    play.hold('album');
+    expect(play.state).toMatchObject({ view: 'album', shownPageId: 'p3' });
+  });
+
+  test.each([0, 700])('is left by a %i ms press on Album, which saves nothing', (ms) => {
+    const play = playground();
+    play.press('step');
+    play.touch('album', 700);
+    expect(play.state.view).toBe('album');
+    play.touch('album', ms);
+    expect(play.state).toMatchObject({ view: 'drawing', pages: [] });
+  });
+
+  test('shakes the turtle buttons, the dice and the friends', () => {
+    const play = playground({ lessons: { monkey: 'step' } });
+    play.hold('album');
+    const { turtle, friends } = play.state;
+    for (const button of ['step', 'left', 'right', 'color', 'size', 'center', 'dice', 'monkey']) {
+      expect(play.tap(button)).toEqual({ [button]: 'shake' });
+    }
+    expect(play.hold('monkey')).toEqual({ monkey: 'shake' });
+    expect(play.state).toMatchObject({ turtle, friends, segmentCount: 0 });
+  });
+});
+
+describe('tapping a page', () => {
+  function restoredInPortrait() {
+    const play = playground();
+    play.setPaper({ width: 960, height: 480 });
+    play.teach('monkey', 'color, size, right, step');
+    play.setDice(6);
+    const saved = { segments: [...play.state.segments], turtle: play.state.turtle };
+    play.savePage();
+    play.setPaper({ width: 480, height: 960 });
+    play.teach('monkey', 'left');
+    play.teach('mouse', 'step');
+    play.hold('owl');
+    play.start('36 step');
+    play.hold('album');
+    play.restorePage(play.pageIds[0]);
+    return { play, saved };
+  }
+
+  test('closes the view, stops the run, ends school, and restores friends, ink and turtle', () => {
+    const { play, saved } = restoredInPortrait();
+    play.ticks(5);
+    expect(play.state).toMatchObject({
+      view: 'drawing',
+      busy: false,
+      segments: saved.segments,
+      turtle: { ...saved.turtle, diceCount: 1 },
+      friends: {
+        monkey: { state: 'trained' },
+        owl: { state: 'untrained' },
+        mouse: { state: 'untrained', program: [] },
+      },
+    });
+    expect(play.lessonOf('monkey')).toBe('color, size, right, step');
+  });
+
+  test('zooms to fit the page until the next Rake', () => {
+    const { play } = restoredInPortrait();
+    const scale = () => viewportOf(play.state.paper, play.state.frame).scale;
+    play.press('step');
+    expect(scale()).toBe(0.5);
+    play.press('rake');
+    expect(scale()).toBe(1);
+  });
+
+  test('leaves the page as it was when the child draws on', () => {
+    const { play, saved } = restoredInPortrait();
+    play.press('6 step');
+    expect(unpackPage(play.state.pages[0]).segments).toEqual(saved.segments);
+  });
+});

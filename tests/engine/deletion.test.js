@@ -1,0 +1,115 @@
+import { pagesOf } from '../support/pictures';
+import { playground } from '../support/playground';
+
+const ALL = ['p1', 'p2', 'p3'];
+
+/** Album view on one of some pages, with a drawing behind it. */
+function browsing(pageId = 'p2', count = 3) {
+  const play = playground({ pages: pagesOf(count) });
+  play.press('step');
+  play.hold('album');
+  play.showPage(pageId);
+  return play;
+}
+
+function withChipShowing() {
+  const play = browsing();
+  play.touch('rake', 700);
+  play.clock.advance(600 + 1000);
+  return play;
+}
+
+test.each([
+  ['first', 'p1', 3, ['p2', 'p3'], 'p2'],
+  ['middle', 'p2', 3, ['p1', 'p3'], 'p3'],
+  ['last', 'p3', 3, ['p1', 'p2'], 'p2'],
+  ['only', 'p1', 1, [], null],
+])('the %s page wiggles, waits 2 seconds and goes', (_, pageId, count, left, shownPageId) => {
+  const play = browsing(pageId, count);
+  play.touch('rake', 700);
+  const phases = [599, 1, 1999].map((ms) => (play.clock.advance(ms), play.state.deletion.phase));
+  expect(phases).toEqual(['wiggling', 'counting', 'counting']);
+  expect(play.pageIds).toHaveLength(count);
+  play.clock.advance(1);
+  expect(play.pageIds).toEqual(left);
+  play.clock.advance(1000);
+  expect(play.state).toMatchObject({ view: 'album', shownPageId, deletion: null, segmentCount: 1 });
+});
+
+test('the 2 seconds wait for the finger to leave Rake, and one hold deletes one page', () => {
+  const play = browsing();
+  play.touch('rake', 20_000);
+  play.clock.advance(1999);
+  expect(play.pageIds).toEqual(ALL);
+  play.clock.advance(20_000);
+  expect(play.pageIds).toEqual(['p1', 'p3']);
+});
+
+test.each([
+  ['the chip', (play) => play.tap('undo')],
+  ['leaving by Album', (play) => play.tap('album')],
+  ['leaving by Rake', (play) => play.touch('rake', 100)],
+  ['leaving by the back button', (play) => play.backToDrawing()],
+  ['tapping the page', (play) => play.restorePage('p2')],
+  ['tapping another page', (play) => play.restorePage('p1')],
+  ['backgrounding', (play) => play.setForeground(false)],
+])('%s keeps the page in its place', (_, interrupt) => {
+  const play = withChipShowing();
+  interrupt(play);
+  play.clock.advance(10_000);
+  expect(play.pageIds).toEqual(ALL);
+  expect(play.state.deletion).toBeNull();
+});
+
+test('a spared page can be deleted again at once', () => {
+  const play = withChipShowing();
+  play.tap('undo');
+  play.hold('rake');
+  play.clock.advance(2600);
+  expect(play.pageIds).toEqual(['p1', 'p3']);
+});
+
+test.each(['p1', 'p3'])('after a swipe to %s, the timeout leaves the child there', (pageId) => {
+  const play = withChipShowing();
+  play.showPage(pageId);
+  play.clock.advance(1000);
+  expect(play.pageIds).toEqual(['p1', 'p3']);
+  expect(play.state.shownPageId).toBe(pageId);
+});
+
+test.each([
+  ['within the window', 0],
+  ['that outlasts the window', 600],
+])('another hold %s shakes Rake and deletes nothing more', (_, delayMs) => {
+  const play = withChipShowing();
+  play.clock.advance(delayMs);
+  play.touch('rake', 800);
+  play.clock.advance(10_000);
+  expect(play.state.cues.rake).toEqual({ kind: 'shake' });
+  expect(play.pageIds).toEqual(['p1', 'p3']);
+});
+
+test('a hold on an empty album shakes Rake', () => {
+  expect(browsing(null, 0).hold('rake')).toEqual({ rake: 'shake' });
+});
+
+test.each([
+  [349, 'drawing', 0],
+  [350, 'album', 1],
+  [699, 'album', 1],
+])('a Rake press of %i ms ends in the %s with %i lines', (ms, view, segmentCount) => {
+  const play = browsing();
+  play.touch('rake', ms);
+  expect(play.state).toMatchObject({ view, segmentCount, deletion: null });
+});
+
+test('a Rake press does not carry over when another finger opens or closes the album', () => {
+  const play = browsing();
+  play.down('rake');
+  play.tap('album');
+  play.up('rake');
+  play.down('album');
+  play.clock.advance(100);
+  play.touch('rake', 5000);
+  expect(play.state).toMatchObject({ view: 'album', segmentCount: 1, deletion: null });
+});

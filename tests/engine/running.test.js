@@ -1,0 +1,178 @@
+import { MAX_SEGMENTS } from '../../engine/limits';
+import { headingOf, joins, lengthOf, pageOf, scribble } from '../support/pictures';
+import { playground } from '../support/playground';
+import { SQUARE } from '../support/programs';
+
+describe('a run', () => {
+  test('performs one primitive every 60 ms, and leaves no timer behind', () => {
+    const play = playground({ lessons: { monkey: '3 step' } });
+    play.tap('monkey');
+    const counts = [0, 59, 1, 59, 1].map((ms) => (play.clock.advance(ms), play.state.segmentCount));
+    expect(counts).toEqual([1, 1, 2, 2, 3]);
+    expect(play.state).toMatchObject({ busy: true, stroke: play.state.segments[2] });
+    play.ticks(1);
+    expect(play.state).toMatchObject({ busy: false, stroke: null });
+    expect(play.clock.alarmCount()).toBe(0);
+  });
+
+  test('keeps its beat when timers are late, and does not catch up after a stall', () => {
+    const play = playground();
+    play.start('36 step');
+    play.clock.stall(70);
+    play.clock.advance(50);
+    expect(play.state.segmentCount).toBe(3);
+    play.clock.stall(1000);
+    play.clock.advance(20);
+    expect(play.state.segmentCount).toBe(4);
+  });
+
+  test('replays from wherever the turtle is, in its colour and size', () => {
+    const play = playground({ lessons: { monkey: SQUARE } });
+    play.press('step, right, color, size, monkey');
+    const square = play.state.segments.slice(1);
+    expect(square[0]).toMatchObject({ x1: 0, y1: -40, colorIndex: 1 });
+    expect(square.map(headingOf)).toEqual([30, 120, 210, 300]);
+    expect(square.map(lengthOf)).toEqual([10, 10, 10, 10]);
+  });
+
+  test('queues friend taps in order', () => {
+    const play = playground({ lessons: { monkey: '2 step', owl: 'right, step' } });
+    ['monkey', 'owl', 'monkey'].forEach((friend) => play.tap(friend));
+    play.finish();
+    expect(play.state.segments.map(headingOf)).toEqual([0, 0, 30, 30, 30]);
+  });
+
+  test('takes a live press at once and its other repeats first, with the lines joined', () => {
+    const play = playground({ lessons: { monkey: '4 step' } });
+    play.tap('monkey');
+    play.ticks(1);
+    play.start('3 right');
+    expect(play.state.turtle.headingDeg).toBe(30);
+    play.ticks(2);
+    expect(play.state.turtle.headingDeg).toBe(90);
+    play.tap('step');
+    play.finish();
+    const { segments } = play.state;
+    expect(segments.map(headingOf)).toEqual([0, 0, 90, 90, 90]);
+    expect(segments.slice(1).every((line, at) => joins(segments[at], line))).toBe(true);
+  });
+
+  test.each([
+    ['album view', (play) => play.hold('album'), (play) => play.tap('album')],
+    ['the reference', (play) => play.hold('info'), (play) => play.tap('back')],
+    ['the background', (play) => play.setForeground(false), (play) => play.setForeground(true)],
+  ])('pauses for %s, and resumes without a burst', (_, leave, comeBack) => {
+    const play = playground();
+    play.start('12 step');
+    leave(play);
+    expect(play.clock.alarmCount()).toBe(0);
+    play.ticks(100);
+    comeBack(play);
+    expect(play.state).toMatchObject({ segmentCount: 1, busy: true });
+    play.ticks(1);
+    expect(play.state.segmentCount).toBe(2);
+    play.finish();
+    expect(play.state.segmentCount).toBe(12);
+  });
+});
+
+describe('limits', () => {
+  test('a tap stops after 20,000 primitives; live presses do not count and later taps run', () => {
+    const lessons = { monkey: '36 step', owl: '36 monkey', mouse: '2 step' };
+    const play = playground({ lessons });
+    play.start('36 owl');
+    play.start('mouse');
+    play.start('5 step');
+    play.finish();
+    expect(play.state.segmentCount).toBe(20_000 + 5 + 2);
+    expect(Object.values(play.state.cues)).not.toContainEqual({ kind: 'shake' });
+  });
+
+  test('sixty million calls to an emptied friend end at once', () => {
+    const lessons = {
+      monkey: '36 elephant',
+      elephant: '36 owl',
+      owl: '36 hamster',
+      hamster: '36 mouse',
+    };
+    const play = playground({ lessons });
+    expect(play.start('36 monkey')).toBeUndefined();
+    expect(play.state.busy).toBe(false);
+    expect(play.clock.alarmCount()).toBe(0);
+  });
+
+  test('five friends nest to depth five', () => {
+    const lessons = {
+      monkey: '2 elephant',
+      elephant: '2 owl',
+      owl: '2 hamster',
+      hamster: '2 mouse',
+      mouse: 'step',
+    };
+    const play = playground({ lessons });
+    play.press('monkey');
+    expect(play.state.segmentCount).toBe(16);
+  });
+
+  test('a damaged program that calls itself stops at depth eight', () => {
+    const play = playground({
+      lessons: { monkey: 'step, owl', owl: 'step, monkey', mouse: '36 mouse' },
+    });
+    play.press('monkey, 36 mouse');
+    expect(play.state.segmentCount).toBe(8);
+  });
+
+  test('at 100,000 segments the run stops, Step is refused and Rake shakes', () => {
+    const play = playground({ pages: [pageOf('full', scribble(MAX_SEGMENTS - 2))] });
+    play.hold('album');
+    play.restorePage('full');
+    play.start('6 step');
+    expect(play.finish()).toBe(2);
+    expect(play.state.cues.rake).toEqual({ kind: 'shake' });
+
+    play.hold('owl');
+    expect(play.start('3 step')).toEqual({ rake: 'shake' });
+    expect(play.state.turtle.diceCount).toBe(3);
+    play.press('left');
+    expect(play.lessonOf('owl')).toBe('left');
+    expect(play.state.segmentCount).toBe(MAX_SEGMENTS);
+  });
+});
+
+describe('the spotlight', () => {
+  const lessons = { monkey: '36 step', elephant: '3 monkey', owl: 'left' };
+
+  test('shows who works, who called, the passes left and the taps waiting', () => {
+    const play = playground({ lessons });
+    ['2 elephant', 'owl', 'owl'].forEach(play.start);
+    play.ticks(39);
+    expect(play.state.spotlight).toMatchObject({
+      roles: { elephant: 'calling', monkey: 'working' },
+      loops: {
+        elephant: { passes: 2, passesLeft: 2 },
+        monkey: { passes: 3, passesLeft: 2 },
+        step: { passes: 36, passesLeft: 33 },
+      },
+      waiting: { owl: 2 },
+    });
+    play.finish();
+    const { roles, loops, waiting } = play.state.spotlight;
+    expect([roles, loops, waiting]).toEqual([{}, {}, {}]);
+  });
+
+  test('changes no light more than five times a second, and pulses no button more than three', () => {
+    const play = playground({ lessons: { monkey: 'color', owl: 'monkey, size, step' } });
+    const changes = { spotlight: [], step: [] };
+    play.start('36 owl');
+    play.store.subscribe((state, before) => {
+      if (state.spotlight !== before.spotlight && state.busy)
+        changes.spotlight.push(play.clock.now());
+      if (state.cues.step !== before.cues.step) changes.step.push(play.clock.now());
+    });
+    play.finish();
+    const shortestGap = (times) => Math.min(...times.slice(1).map((time, at) => time - times[at]));
+    expect(changes.step.length).toBeGreaterThan(10);
+    expect(shortestGap(changes.spotlight)).toBeGreaterThan(1000 / 5);
+    expect(shortestGap(changes.step)).toBeGreaterThan(1000 / 3);
+  });
+});

@@ -1,0 +1,129 @@
+import { createMemoryStorage, isWrite } from '../support/memoryStorage';
+import { beginLaunch, launch } from '../support/playground';
+import { friendsKnowing, storedFriends } from '../support/programs';
+
+const LESSONS = { monkey: '2 step', owl: 'monkey, left' };
+
+function storageWithMonkey(changes) {
+  const friends = friendsKnowing(LESSONS);
+  const list = Object.values({ ...friends, monkey: { ...friends.monkey, ...changes } });
+  return createMemoryStorage({ friends: JSON.stringify(list) });
+}
+
+test('an app closed during school reopens in school with the lesson so far', async () => {
+  const storage = createMemoryStorage();
+  const play = await launch(storage);
+  play.teach('monkey', '3 step');
+  play.hold('owl');
+  play.press('monkey, left');
+  await play.settle();
+
+  const reopened = await launch(storage);
+  expect(reopened.state.friends).toEqual(play.state.friends);
+  expect(reopened.state.segments).toEqual([]);
+  reopened.press('step');
+  expect(reopened.lessonOf('owl')).toBe('monkey, left, step');
+});
+
+test.each(['', '[{"id":"monk', 'null', '42', '{}', '[null, 1, "x", []]'])(
+  'the text %j gives five untrained friends, and is left alone until a change',
+  async (text) => {
+    const storage = createMemoryStorage({ friends: text });
+    const play = await launch(storage);
+    expect(play.state.friends).toEqual(friendsKnowing({}));
+    expect([...storage.values]).toEqual([['friends', text]]);
+  },
+);
+
+test.each([
+  ['a missing program', { program: undefined }],
+  ['a wrong type', { program: 'step' }],
+  ['an unknown state', { state: 'asleep' }],
+  ['an unknown command', { program: [{ id: 'a', kind: 'jump', repeat: 1 }] }],
+  ['an unknown callee', { program: [{ id: 'a', kind: 'call', friend: 'cat', repeat: 1 }] }],
+  ['an impossible repeat', { program: [{ id: 'a', kind: 'step', repeat: 1e9 }] }],
+  ['a certificate for nothing', { program: [] }],
+])('a friend with %s becomes untrained, and the others are kept', async (_, damage) => {
+  const play = await launch(storageWithMonkey(damage));
+  expect(play.state.friends.monkey).toEqual(friendsKnowing({}).monkey);
+  expect(play.lessonOf('owl')).toBe(LESSONS.owl);
+});
+
+test('of two stored pupils, one stays in school and the other keeps its lesson', async () => {
+  const text = storedFriends(LESSONS).friends.replaceAll('"trained"', '"inSchool"');
+  const play = await launch(createMemoryStorage({ friends: text }));
+  expect(play.state.friends).toMatchObject({
+    monkey: { state: 'inSchool' },
+    owl: { state: 'trained' },
+  });
+  expect(play.lessonOf('owl')).toBe(LESSONS.owl);
+});
+
+test('presses made before loading ends cannot overwrite stored friends', async () => {
+  const stored = storedFriends(LESSONS);
+  const storage = createMemoryStorage(stored);
+  const play = beginLaunch(storage);
+  expect(play.hold('monkey')).toEqual({ monkey: 'shake' });
+  play.press('step');
+  expect(play.tap('album')).toEqual({ album: 'shake' });
+  await play.settle();
+  expect(Object.fromEntries(storage.values)).toEqual(stored);
+  expect([play.lessonOf('monkey'), play.state.segmentCount]).toEqual([LESSONS.monkey, 1]);
+});
+
+test('friends that could not be read are not written over, and rejoin when they can', async () => {
+  const stored = storedFriends(LESSONS);
+  const storage = createMemoryStorage(stored);
+  storage.rejects = (operation, key) => operation === 'load' && key === 'friends';
+  const play = await launch(storage);
+  play.teach('mouse', 'right');
+  await play.settle();
+  expect(storage.values.get('friends')).toBe(stored.friends);
+  expect(play.state.saveFailed).toBe(true);
+
+  storage.rejects = () => false;
+  play.teach('hamster', 'color');
+  await play.settle();
+  const reopened = await launch(storage);
+  expect(['monkey', 'owl', 'mouse', 'hamster'].map(reopened.lessonOf)).toEqual([
+    LESSONS.monkey,
+    LESSONS.owl,
+    'right',
+    'color',
+  ]);
+  expect(play.state).toMatchObject({ saveFailed: false, friends: reopened.state.friends });
+});
+
+test('after a failed write, any press retries everything unsaved', async () => {
+  const storage = createMemoryStorage();
+  const play = await launch(storage);
+  storage.rejects = isWrite;
+  play.teach('monkey', 'step');
+  play.savePage();
+  await play.settle();
+  expect(play.state.saveFailed).toBe(true);
+
+  storage.rejects = () => false;
+  play.touch('left', 50);
+  await play.settle();
+  expect(play.state.saveFailed).toBe(false);
+  const { state: reopened } = await launch(storage);
+  expect([reopened.friends, reopened.pages]).toEqual([play.state.friends, play.state.pages]);
+});
+
+test('a slow write is not overtaken by a later one', async () => {
+  const storage = createMemoryStorage();
+  const landings = [];
+  const save = (key, value) =>
+    new Promise((resolve) => landings.push(() => resolve(storage.save(key, value))));
+  const play = await launch({ ...storage, save });
+  play.hold('monkey');
+  await play.settle();
+  play.press('step, left');
+  await play.settle();
+  while (landings.length > 0) {
+    landings.pop()();
+    await play.settle();
+  }
+  expect((await launch(storage)).lessonOf('monkey')).toBe('step, left');
+});

@@ -1,0 +1,37 @@
+// Storage as released versions wrote it. Every later release must open these files whole, so never
+// edit one: add another when the format changes.
+
+import { unpackPage } from '../../engine/album';
+import { FRIEND_IDS } from '../../engine/friends';
+import version1 from '../fixtures/storage-v1.json';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { launch, playground } from '../support/playground';
+import { textOf } from '../support/programs';
+
+function drawnBy(text) {
+  const play = playground({
+    lessons: { monkey: 'step, 3 right', elephant: '4 monkey, right, color' },
+  });
+  play.press(text);
+  return { segments: play.state.segments, finalTurtle: play.state.turtle };
+}
+
+test('format version 1 opens whole', async () => {
+  const play = await launch(createMemoryStorage(version1));
+  expect(FRIEND_IDS.map((id) => [play.state.friends[id].state, play.lessonOf(id)])).toEqual([
+    ['trained', 'step, 3 right'],
+    ['trained', '4 monkey, right, color'],
+    ['inSchool', 'size, 2 elephant, center, left'],
+    ['untrained', ''],
+    ['untrained', ''],
+  ]);
+
+  const pages = play.state.pages.map(unpackPage);
+  expect(pages).toMatchObject([
+    drawnBy('monkey, 12 elephant'),
+    drawnBy('size, 12 elephant, 6 step, center, left, size, step'),
+  ]);
+  expect(pages.map(({ certificates }) => textOf(certificates.elephant))).toEqual(
+    Array(2).fill('4 monkey, right, color'),
+  );
+});

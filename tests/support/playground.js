@@ -1,0 +1,104 @@
+// A toy on a fake clock, with the moves that tests make on it.
+
+import { FLASH_MS } from '../../engine/album';
+import { TICK_MS } from '../../engine/runner';
+import { createToy } from '../../engine/toy';
+import { keepStored } from '../../services/keeping';
+import { createFakeClock } from './fakeClock';
+import { friendsKnowing, pressesOf, textOf } from './programs';
+
+let idCount = 0;
+export const newId = () => `id-${++idCount}`;
+
+function playWith(clock) {
+  const toy = createToy({ clock, newId });
+  const play = {
+    clock,
+
+    get state() {
+      return toy.store.getState();
+    },
+    get pageIds() {
+      return play.state.pages.map(({ id }) => id);
+    },
+    lessonOf: (friend) => textOf(play.state.friends[friend].program),
+
+    ticks: (count) => clock.advance(count * TICK_MS),
+
+    /** Lets the run finish, and returns how many ticks that took. */
+    finish() {
+      let count = 0;
+      for (; play.state.busy; count++) play.ticks(1);
+      return count;
+    },
+
+    setDice(count) {
+      while (play.state.turtle.diceCount !== count) toy.tap('dice');
+    },
+
+    /** One press, as in '12 monkey', without waiting for the turtle. Returns any refusal. */
+    start(text) {
+      const [{ button, repeat }] = pressesOf(text);
+      play.setDice(repeat);
+      return toy.tap(button);
+    },
+
+    /** Presses, as in '2 step, right', letting the turtle finish each. */
+    press(text) {
+      for (const one of text.split(', ').filter(Boolean)) {
+        play.start(one);
+        play.finish();
+      }
+    },
+
+    teach(friend, text) {
+      toy.hold(friend);
+      play.press(text);
+      toy.hold(friend);
+    },
+
+    savePage() {
+      const refusal = toy.tap('album');
+      clock.advance(FLASH_MS);
+      return refusal;
+    },
+
+    /** A finger stays on the button for so long. */
+    touch(button, ms) {
+      toy.down(button);
+      clock.advance(ms);
+      toy.up(button);
+    },
+
+    /** Lets storage finish what it is doing. */
+    async settle() {
+      for (let turn = 0; turn < 2; turn++) {
+        await new Promise((resolve) => setImmediate(resolve));
+        clock.advance(0);
+      }
+    },
+  };
+  return Object.assign(play, toy);
+}
+
+/** A loaded toy with no storage. */
+export function playground({ lessons, pages = [] } = {}) {
+  const play = playWith(createFakeClock());
+  if (lessons) play.receiveFriends(friendsKnowing(lessons));
+  play.open(0);
+  play.receivePages(pages);
+  return play;
+}
+
+/** A toy that has begun to load from storage. */
+export function beginLaunch(storage, clock = createFakeClock()) {
+  const play = playWith(clock);
+  keepStored({ toy: play, storage, clock });
+  return play;
+}
+
+export async function launch(storage, clock) {
+  const play = beginLaunch(storage, clock);
+  await play.settle();
+  return play;
+}

@@ -21,6 +21,7 @@ export const radii = { slight: 4, soft: 8, round: 12, plump: 16 };
 const CONSTANT_COLORS = {
   onPaper: '#26262B',
   faintOnPaper: '#73737B',
+  paperWash: 'rgba(255, 255, 255, 0.6)',
   onAccent: '#FFFFFF',
   green: '#1E9150',
   greenWash: 'rgba(30, 145, 80, 0.22)',

@@ -60,9 +60,9 @@ export function PictureButton(props) {
         {calm && (
           <Animated.View
             testID={`refusal-${id}`}
-            style={[common.veil, common.centred, motion.refusal]}
+            style={[common.veil, disc(size), common.centred, styles.refusal, motion.refusal]}
           >
-            <Glyph name="cancel" size={size} color={colors.glyph} />
+            <Glyph name="cancel" size={size} color={colors.red} />
           </Animated.View>
         )}
       </Animated.View>
@@ -77,5 +77,6 @@ const stylesFor = (colors) =>
       borderWidth: StyleSheet.hairlineWidth,
       borderColor: colors.hairline,
     },
+    refusal: { backgroundColor: colors.paperWash },
     halo: { borderColor: colors.blue },
   });

@@ -12,7 +12,7 @@ import { DiceFace } from './DiceFace';
 import { Emoji } from './Emoji';
 
 /** The width that a command takes in a row, in picture sizes. */
-export const COMMAND_PITCH = 1.2;
+export const COMMAND_PITCH = 1.28;
 
 export const CommandPicture = memo(function CommandPicture({ command, size, testID }) {
   const { colors } = useLook();
@@ -26,7 +26,7 @@ export const CommandPicture = memo(function CommandPicture({ command, size, test
       accessible
       role="img"
       aria-label={repeat > 1 ? `${name}, ${repeat} times` : name}
-      style={{ width: size * COMMAND_PITCH, height: size * 1.12 }}
+      style={{ width: size * COMMAND_PITCH, height: size * 1.18 }}
     >
       <View style={[disc(size), common.centred, styles.token]}>
         {kind === 'call' ? (

@@ -24,18 +24,10 @@ export const RECIPES = [
   },
   {
     title: 'A rainbow wheel',
-    note: 'Hamster walks out along a spoke, turns round, walks back, and faces the next spoke in a new color.',
+    note: 'Mouse learns one side and one corner of a triangle. Hamster draws the triangle, then turns a little and changes color.',
     lines: [
-      {
-        teach: 'hamster',
-        presses: [
-          press('step', 4),
-          press('right', 6),
-          press('step', 4),
-          press('left', 5),
-          press('color'),
-        ],
-      },
+      { teach: 'mouse', presses: [press('step', 4), press('right', 4)] },
+      { teach: 'hamster', presses: [call('mouse', 3), press('right'), press('color')] },
       { presses: [call('hamster', 12)] },
     ],
   },

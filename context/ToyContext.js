@@ -31,12 +31,13 @@ export const useToy = () => use(ToyContext);
 /** Part of the toy's state. The component renders again when that part changes. */
 export const useToyState = (select) => useStore(useToy().store, select);
 
-/** Calls `react` when part of the state changes, without rendering. Ticks reach buttons this way. */
+/**
+ * Calls `react` when part of the state changes, without rendering. Ticks reach buttons this way.
+ * `select` is taken once, so it must not depend on props that change.
+ */
 export function useToyChange(select, react) {
   const { store } = useToy();
-  const onState = useEffectEvent((state, before) => {
-    const value = select(state);
-    if (!Object.is(value, select(before))) react(value);
-  });
-  useEffect(() => store.subscribe((state, before) => onState(state, before)), [store]);
+  const [selector] = useState(() => select);
+  const onChange = useEffectEvent(react);
+  useEffect(() => store.subscribe(selector, (value) => onChange(value)), [store, selector]);
 }

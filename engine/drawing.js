@@ -14,7 +14,7 @@ export function createDrawing({ store, runner, school }) {
     const command = { ...action, repeat: store.getState().turtle.diceCount };
     const refusal = school.record(command);
     if (refusal) return refusal;
-    setDice(1);
+    if (command.repeat > 1) setDice(1);
     runner.run(command);
   }
 

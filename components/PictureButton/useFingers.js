@@ -1,6 +1,6 @@
 // Reports the fingers on one button to the engine, which tells taps from holds.
 
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import { useToy } from '../../context/ToyContext';
@@ -42,5 +42,7 @@ function watchFingers(toy, button, wobble) {
 /** A finger may wobble by the button's size before its press is dropped. */
 export function useFingers(button, size) {
   const toy = useToy();
+  // A button can vanish under its finger, as the undo chip does, and never hear it lift.
+  useEffect(() => () => toy.cancel(button), [toy, button]);
   return useMemo(() => watchFingers(toy, button, size), [toy, button, size]);
 }

@@ -45,7 +45,7 @@ export function PictureButton(props) {
         {...assistiveProps(actions)}
         tabIndex={covered ? -1 : 0}
         onKeyDown={keepKeyFromClicking}
-        style={[square(size), style, motion.body]}
+        style={[square(size), common.ownLayer, style, motion.body]}
       >
         <Animated.View testID={`face-${id}`} style={[common.veil, common.centred, motion.face]}>
           <View style={[common.veil, disc(size), styles.disc, tone]} />

@@ -27,6 +27,24 @@ test('swipes turn one page at a time, stop at the ends, and never count as taps'
   expect(await child.lines()).toEqual([]);
 });
 
+test('a drag that stops before it lifts turns the page, unless it is short', async ({ child }) => {
+  await child.open(storedAlbum(pagesOf(3)));
+  await child.openAlbum();
+  const seen = [];
+  for (const stride of [10, 40, -40]) {
+    await child.down('canvas');
+    for (let moves = 0; moves < 8; moves++) await child.move({ x: stride });
+    for (const x of [0.2, -0.2, 0.2, -0.2]) {
+      await child.wait(120);
+      await child.move({ x: Math.sign(stride) * x });
+    }
+    await child.up();
+    await child.wait(400);
+    seen.push(await child.label('album-view'));
+  }
+  expect(seen).toEqual([3, 2, 3].map((number) => `Picture ${number} of 3`));
+});
+
 test('a slow and wobbly tap restores the page shown', async ({ child }) => {
   await child.open(storedAlbum(pagesOf(3)));
   await child.openAlbum();

@@ -1,23 +1,16 @@
-// The carousel: one page a swipe, with only the shown page and its neighbours mounted. To a screen
-// reader or a keyboard it is a single control, which keeps the focus while pages come and go.
+// The album's pages. To a screen reader or a keyboard they are a single control, which keeps the
+// focus while pages come and go.
 
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { Carousel } from 'react-native-reanimated-carousel';
 
 import { assistiveProps } from '../../../components/assistive';
-import { useLayout } from '../../../context/LayoutContext';
 import { useToy } from '../../../context/ToyContext';
 import { usePaging } from '../hooks/usePaging';
-import { Page } from './Page';
-
-const TURNING = { type: 'timing', duration: 200 };
-
-const idOf = (page) => page.id;
+import { PageCarousel } from './PageCarousel';
 
 export function Pager({ number }) {
   const toy = useToy();
-  const { width, height } = useLayout().canvas;
   const carousel = useRef(null);
   const paging = usePaging();
 
@@ -35,21 +28,7 @@ export function Pager({ number }) {
       {...assistiveProps({ activate: restore, next, previous })}
       onKeyDown={({ key }) => ({ ArrowRight: next, ArrowLeft: previous })[key]?.()}
     >
-      <Carousel
-        key={paging.data.length}
-        ref={carousel}
-        {...paging}
-        loop={false}
-        renderWindowSize={2}
-        animation={TURNING}
-        keyExtractor={idOf}
-        style={{ width, height }}
-        renderItem={({ item }) => (
-          <View style={{ width, height }}>
-            <Page page={item} />
-          </View>
-        )}
-      />
+      <PageCarousel key={paging.data.length} ref={carousel} {...paging} />
     </View>
   );
 }

@@ -6,10 +6,6 @@ import { useState } from 'react';
 import { useToy, useToyState } from '../../../context/ToyContext';
 import { shownIndexOf } from '../../../engine/album';
 
-const SWIPE_PT = 20;
-
-const needRealSwipe = (pan) => pan.activeOffsetX([-SWIPE_PT, SWIPE_PT]);
-
 export function usePaging() {
   const toy = useToy();
   const pages = useToyState((state) => state.pages);
@@ -22,7 +18,6 @@ export function usePaging() {
   return {
     data,
     defaultIndex: shownIndex,
-    onConfigurePanGesture: needRealSwipe,
     onScrollStart: () => setPagesInHand(data),
     onProgressChange: (position) => pagesInHand && show(position),
     onSnapToItem: (index) => {

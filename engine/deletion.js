@@ -12,7 +12,7 @@ export const UNDO_MS = 2000;
 export const PARTING_MS = 500;
 
 export const canUndo = (deletion) => ['waiting', 'counting'].includes(deletion?.phase);
-export const isPending = (deletion) => deletion?.phase === 'wiggling' || canUndo(deletion);
+const isPending = (deletion) => deletion?.phase === 'wiggling' || canUndo(deletion);
 
 export function createDeletion({ store, clock, album, onTimeout }) {
   const timer = createTimer(clock);

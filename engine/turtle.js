@@ -1,7 +1,7 @@
 // The turtle and its six primitives. Positions are in units from the canvas centre, y down.
 // Heading 0 is up, and headings grow clockwise.
 
-export const TURN_DEG = 30;
+const TURN_DEG = 30;
 export const STEP_LENGTHS = { big: 40, small: 10 };
 export const COLOR_COUNT = 8;
 

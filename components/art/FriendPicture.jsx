@@ -10,7 +10,7 @@ import { Emoji } from './Emoji';
 /** The badge's side, and its centre from the picture's top left corner, in picture sizes. */
 export const BADGE = { side: 0.44, centre: 0.82 };
 
-export function Badge({ size }) {
+function Badge({ size }) {
   const { colors } = useLook();
   return (
     <Svg viewBox="0 0 40 40" {...square(size)}>

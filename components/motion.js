@@ -27,7 +27,7 @@ export function sway(progress, times) {
 }
 
 /** A progress that rests at 1, and a function that runs it from 0 to 1. */
-export function usePlayhead(duration) {
+export function useProgress(duration) {
   const progress = useSharedValue(1);
   return useMemo(() => {
     function play() {

@@ -17,8 +17,8 @@ export function dotsPath(points, radius) {
 export const common = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   // Covers its parent and lets every touch through.
-  veil: { position: 'absolute', left: 0, top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-  pinned: { position: 'absolute', pointerEvents: 'none' },
+  overlay: { position: 'absolute', left: 0, top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  absolute: { position: 'absolute', pointerEvents: 'none' },
   // Painted apart from what it overlaps. A phone does that for every view; a browser must be asked.
   ownLayer: Platform.select({ web: { willChange: 'transform' }, default: {} }),
 });

@@ -15,8 +15,8 @@ export const INKS = [
   { name: 'black', color: '#26262B' },
 ];
 
-export const gaps = { tight: 8, snug: 13, roomy: 21, wide: 34, vast: 55 };
-export const radii = { slight: 4, soft: 8, round: 12, plump: 16 };
+export const gaps = { xs: 8, sm: 13, md: 21, lg: 34, xl: 55 };
+export const radii = { md: 12, lg: 16 };
 
 const CONSTANT_COLORS = {
   onPaper: '#26262B',
@@ -60,12 +60,12 @@ const LookContext = createContext(null);
 
 export function LookProvider({ children }) {
   const colors = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
-  const calm = useReducedMotion();
-  const look = useMemo(() => ({ colors, calm }), [colors, calm]);
+  const reducedMotion = useReducedMotion();
+  const look = useMemo(() => ({ colors, reducedMotion }), [colors, reducedMotion]);
   return <LookContext value={look}>{children}</LookContext>;
 }
 
-/** { colors, calm }, where `calm` means that the device asks for reduced motion. */
+/** { colors, reducedMotion }, where `reducedMotion` means that the device asks for reduced motion. */
 export const useLook = () => use(LookContext);
 
 /** The StyleSheet that a file's `stylesFor(colors)` makes, remade only when the look changes. */

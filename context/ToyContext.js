@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { createToy } from '../engine/toy';
 import { onBackButton } from '../services/backButton';
 import { onForegroundChange } from '../services/foreground';
-import { keepStored } from '../services/keeping';
+import { startSaving } from '../services/saving';
 import { useLayout } from './LayoutContext';
 
 const ToyContext = createContext(null);
@@ -20,7 +20,7 @@ export function ToyProvider({ device, children }) {
   useEffect(() => onForegroundChange(toy.setForeground), [toy]);
   useEffect(() => (isOverlaid ? onBackButton(toy.backToDrawing) : undefined), [toy, isOverlaid]);
   useEffect(() => {
-    keepStored({ toy, storage: device.storage, clock: device.clock });
+    startSaving({ toy, storage: device.storage, clock: device.clock });
   }, [toy, device]);
 
   return <ToyContext value={toy}>{children}</ToyContext>;

@@ -5,7 +5,7 @@ import { FRIEND_IDS } from '../engine/friends';
 import { gaps } from './LookContext';
 
 const DRAWING_BUTTONS = ['step', 'left', 'right', 'color', 'size', 'dice', 'center'];
-const KEEPING_BUTTONS = ['rake', 'album'];
+const PICTURE_BUTTONS = ['rake', 'album'];
 
 const ROW_PLACES = 7;
 const PHONE_MARGIN = 4;
@@ -27,9 +27,9 @@ function line(buttons, { left, top }, { across = 0, down = 0 }) {
 
 /** Friends down the left edge and controls along the bottom, with Rake and Album set apart. */
 function tablet(window, insets) {
-  const safe = safeBox(window, insets, gaps.snug);
+  const safe = safeBox(window, insets, gaps.sm);
   const size = clamp(64, Math.min(safe.width / 10.8, safe.height / 9), 92);
-  const bar = size + gaps.snug;
+  const bar = size + gaps.sm;
   const canvas = {
     left: safe.left + bar,
     top: safe.top,
@@ -37,15 +37,15 @@ function tablet(window, insets) {
     height: safe.height - bar,
   };
   const top = safe.top + safe.height - size;
-  const across = Math.min(bar, (safe.width - size - gaps.wide) / 8);
+  const across = Math.min(bar, (safe.width - size - gaps.lg) / 8);
   const rakeLeft = safe.left + safe.width - size - across;
-  const stepLeft = Math.min(canvas.left, rakeLeft - gaps.wide - 7 * across);
-  const down = Math.min(size + gaps.wide, canvas.height / FRIEND_IDS.length);
+  const stepLeft = Math.min(canvas.left, rakeLeft - gaps.lg - 7 * across);
+  const down = Math.min(size + gaps.lg, canvas.height / FRIEND_IDS.length);
   const friendsTop = canvas.top + (canvas.height - 4 * down - size) / 2;
   const spots = {
     ...line(FRIEND_IDS, { left: safe.left, top: friendsTop }, { down }),
     ...line(DRAWING_BUTTONS, { left: stepLeft, top }, { across }),
-    ...line(KEEPING_BUTTONS, { left: rakeLeft, top }, { across }),
+    ...line(PICTURE_BUTTONS, { left: rakeLeft, top }, { across }),
   };
   return { size, canvas, spots };
 }
@@ -54,16 +54,16 @@ function tablet(window, insets) {
 function phone(window, insets) {
   const safe = safeBox(window, insets, PHONE_MARGIN);
   const size = clamp(44, Math.min(safe.width / 7.4, safe.height / 9), 72);
-  const across = Math.min(size + gaps.roomy, (safe.width - size) / (ROW_PLACES - 1));
-  const down = size + (safe.height > safe.width ? gaps.tight : PHONE_MARGIN);
+  const across = Math.min(size + gaps.md, (safe.width - size) / (ROW_PLACES - 1));
+  const down = size + (safe.height > safe.width ? gaps.xs : PHONE_MARGIN);
   const spare = (safe.width - size - (ROW_PLACES - 1) * across) / 2;
-  const apart = Math.min(spare, gaps.vast);
+  const apart = Math.min(spare, gaps.xl);
   const left = safe.left + spare - apart / 2;
   const top = safe.top + safe.height - size - down;
   const rakeLeft = left + FRIEND_IDS.length * across + apart;
   const spots = {
     ...line(FRIEND_IDS, { left, top }, { across }),
-    ...line(KEEPING_BUTTONS, { left: rakeLeft, top }, { across }),
+    ...line(PICTURE_BUTTONS, { left: rakeLeft, top }, { across }),
     ...line(DRAWING_BUTTONS, { left, top: top + down }, { across }),
   };
   return { size, canvas: { ...safe, height: safe.height - 2 * down }, spots };
@@ -74,8 +74,8 @@ const wholePoints = (box) =>
 
 /** Returns the buttons' `size`, the `canvas` box, and each button's corner in `spots`. */
 export function arrange(window, insets) {
-  const isRoomy = window.width >= 700 && window.height >= 540;
-  const { size, spots, ...boxes } = (isRoomy ? tablet : phone)(window, insets);
+  const isTablet = window.width >= 700 && window.height >= 540;
+  const { size, spots, ...boxes } = (isTablet ? tablet : phone)(window, insets);
   const canvas = wholePoints({ ...boxes.canvas, height: Math.max(boxes.canvas.height, size) });
   const info = { left: canvas.left + canvas.width - size, top: canvas.top };
   return { size, canvas, spots: { ...spots, info } };

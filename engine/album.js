@@ -49,7 +49,7 @@ export function createAlbum({ store, clock, newId, drawing, school }) {
     save(pressedAt) {
       const state = store.getState();
       if (pressedAt < flashEndsAt) return;
-      const isFull = state.pages.length + state.pagesToCome >= MAX_PAGES;
+      const isFull = state.pages.length + state.unreadPageCount >= MAX_PAGES;
       if (isFull || state.segments.length === 0) return shake('album');
       store.setState({ pages: [...state.pages, snapshot(state)], flashing: true });
       flashEndsAt = clock.now() + FLASH_MS;
@@ -80,7 +80,7 @@ export function createAlbum({ store, clock, newId, drawing, school }) {
 
     /** Takes in the stored pages, which are older than any saved while they were being read. */
     receive(stored) {
-      store.setState(({ pages }) => ({ pages: [...stored, ...pages], pagesToCome: 0 }));
+      store.setState(({ pages }) => ({ pages: [...stored, ...pages], unreadPageCount: 0 }));
       showNewest();
     },
   };

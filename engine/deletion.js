@@ -53,9 +53,9 @@ export function createDeletion({ store, clock, album, onTimeout }) {
     dismiss,
 
     begin() {
-      const { pages, shownPageId, pagesToCome } = store.getState();
+      const { pages, shownPageId, unreadPageCount } = store.getState();
       const page = pages.find(({ id }) => id === shownPageId);
-      if (!page || pagesToCome > 0 || isPending(current())) return shake('rake');
+      if (!page || unreadPageCount > 0 || isPending(current())) return shake('rake');
       enter('wiggling', { page, wasShown: true });
       timer.set(WIGGLE_MS, offerUndo);
     },

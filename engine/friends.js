@@ -10,13 +10,13 @@ export function perFriend(valueFor) {
 }
 
 /** A friend out of school: trained if it knows anything. */
-export function graduate(id, program, trainedAt) {
+export function friendKnowing(id, program, trainedAt) {
   return program.length > 0
     ? { id, program, state: 'trained', trainedAt }
     : { id, program, state: 'untrained', trainedAt: null };
 }
 
-export const UNTRAINED_FRIENDS = perFriend((id) => graduate(id, [], null));
+export const UNTRAINED_FRIENDS = perFriend((id) => friendKnowing(id, [], null));
 
 /** The id of the friend in school, or null. */
 export function pupilOf(friends) {

@@ -1,7 +1,7 @@
 // School: one friend at a time records the presses made, and leaves with a certificate.
 
 import { BECKON, shake } from './cues';
-import { graduate, pupilOf, reaches, UNTRAINED_FRIENDS, perFriend } from './friends';
+import { friendKnowing, pupilOf, reaches, UNTRAINED_FRIENDS, perFriend } from './friends';
 import { MAX_LESSON_COMMANDS } from './limits';
 import { createTimer } from './timer';
 
@@ -26,7 +26,7 @@ export function createSchool({ store, clock, newId, runner }) {
   }
 
   function leave({ id, program }) {
-    const friend = graduate(id, program, clock.date());
+    const friend = friendKnowing(id, program, clock.date());
     update(friend);
     if (friend.state !== 'trained') return;
     store.setState({ certificate: friend });
@@ -58,7 +58,9 @@ export function createSchool({ store, clock, newId, runner }) {
     /** Replaces all five friends with what an album page's certificates say. */
     restore({ certificates, createdAt }) {
       putCertificateAway();
-      store.setState({ friends: perFriend((id) => graduate(id, certificates[id], createdAt)) });
+      store.setState({
+        friends: perFriend((id) => friendKnowing(id, certificates[id], createdAt)),
+      });
     },
 
     /**
@@ -74,7 +76,7 @@ export function createSchool({ store, clock, newId, runner }) {
       const isSecondPupil = (id) => merged[id].state === 'inSchool' && id !== pupil;
       store.setState({
         friends: perFriend((id) =>
-          isSecondPupil(id) ? graduate(id, merged[id].program, clock.date()) : merged[id],
+          isSecondPupil(id) ? friendKnowing(id, merged[id].program, clock.date()) : merged[id],
         ),
       });
     },

@@ -23,7 +23,7 @@ const freshState = () => ({
   certificate: null, // the friend that is showing off its certificate
 
   pages: [], // oldest first
-  pagesToCome: 0, // stored pages that are still being read
+  unreadPageCount: 0, // stored pages that are still being read
   shownPageId: null,
   flashing: false,
   deletion: null,

@@ -125,7 +125,7 @@ export function createToy({ clock, newId }) {
     // News from storage.
     receiveFriends: school.receive,
     receivePages: album.receive,
-    open: (pagesToCome) => store.setState({ loaded: true, pagesToCome }),
+    open: (unreadPageCount) => store.setState({ loaded: true, unreadPageCount }),
     setSaveFailed: (saveFailed) => store.setState({ saveFailed }),
   };
 }

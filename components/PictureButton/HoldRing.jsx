@@ -8,17 +8,19 @@ import { useToyChange } from '../../context/ToyContext';
 import { isAsleep } from '../../engine/album';
 import { HINT } from '../../engine/cues';
 import { HOLD_MS } from '../../engine/presses';
-import { hump, steadily, usePlayhead } from '../motion';
+import { hump, steadily, useProgress } from '../motion';
 import { Ring } from '../Ring';
 import { common } from '../shapes';
 
 const HINT_MS = 900;
 
 export function HoldRing({ button, size, color }) {
-  const { calm } = useLook();
+  const { reducedMotion } = useLook();
   const held = useSharedValue(0);
-  const [hint, playHint] = usePlayhead(HINT_MS);
-  const fill = useDerivedValue(() => Math.max(held.get(), 0.6 * hump(hint.get(), calm ? 1 : 2)));
+  const [hint, playHint] = useProgress(HINT_MS);
+  const fill = useDerivedValue(() =>
+    Math.max(held.get(), 0.6 * hump(hint.get(), reducedMotion ? 1 : 2)),
+  );
 
   useToyChange(
     (state) => Boolean(state.held[button]) && !isAsleep(state, button),
@@ -30,7 +32,7 @@ export function HoldRing({ button, size, color }) {
   );
 
   return (
-    <View style={common.veil}>
+    <View style={common.overlay}>
       <Ring testID={`ring-${button}`} fill={fill} size={size} color={color} />
     </View>
   );

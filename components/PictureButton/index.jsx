@@ -27,7 +27,7 @@ function keepKeyFromClicking(event) {
 export function PictureButton(props) {
   const { id, size, style, detail, tone, ringColor, covered, marks, children } = props;
   const toy = useToy();
-  const { colors, calm } = useLook();
+  const { colors, reducedMotion } = useLook();
   const styles = useLookStyles(stylesFor);
   const gesture = useFingers(id, size);
   const motion = useButtonMotion(id, size);
@@ -47,20 +47,26 @@ export function PictureButton(props) {
         onKeyDown={keepKeyFromClicking}
         style={[square(size), common.ownLayer, style, motion.body]}
       >
-        <Animated.View testID={`face-${id}`} style={[common.veil, common.centred, motion.face]}>
-          <View style={[common.veil, disc(size), styles.disc, tone]} />
+        <Animated.View testID={`face-${id}`} style={[common.overlay, common.centred, motion.face]}>
+          <View style={[common.overlay, disc(size), styles.disc, tone]} />
           <Animated.View
             testID={`halo-${id}`}
-            style={[common.veil, disc(size), styles.halo, { borderWidth: size * 0.1 }, motion.halo]}
+            style={[
+              common.overlay,
+              disc(size),
+              styles.halo,
+              { borderWidth: size * 0.1 },
+              motion.halo,
+            ]}
           />
           {canHold && <HoldRing button={id} size={size} color={ringColor ?? colors.green} />}
           <View>{children}</View>
           {marks}
         </Animated.View>
-        {calm && (
+        {reducedMotion && (
           <Animated.View
             testID={`refusal-${id}`}
-            style={[common.veil, disc(size), common.centred, styles.refusal, motion.refusal]}
+            style={[common.overlay, disc(size), common.centred, styles.refusal, motion.refusal]}
           >
             <Glyph name="cancel" size={size} color={colors.red} />
           </Animated.View>

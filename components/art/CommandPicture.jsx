@@ -36,7 +36,7 @@ export const CommandPicture = memo(function CommandPicture({ command, size, test
         )}
       </View>
       {repeat > 1 && (
-        <View style={[common.pinned, disc(diceSize), common.centred, styles.dice]}>
+        <View style={[common.absolute, disc(diceSize), common.centred, styles.dice]}>
           <DiceFace count={repeat} size={diceSize * 0.92} />
         </View>
       )}

@@ -29,12 +29,12 @@ export function FriendPicture({ id, state, size }) {
     <View style={[square(size), common.centred]}>
       <Emoji name={id} size={size * 0.72} />
       {state === 'inSchool' && (
-        <View testID="hat" style={[common.pinned, { top: -size * 0.2, left: size * 0.16 }]}>
+        <View testID="hat" style={[common.absolute, { top: -size * 0.2, left: size * 0.16 }]}>
           <Emoji name="hat" size={size * 0.68} />
         </View>
       )}
       {state === 'trained' && (
-        <View testID="badge" style={[common.pinned, { top: badgeAt, left: badgeAt }]}>
+        <View testID="badge" style={[common.absolute, { top: badgeAt, left: badgeAt }]}>
           <Badge size={size * BADGE.side} />
         </View>
       )}

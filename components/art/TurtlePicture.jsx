@@ -11,7 +11,7 @@ const TURTLE_XML = `<svg viewBox="0 0 100 100">${TURTLE_ART}</svg>`;
 
 const Body = memo(function Body({ size }) {
   return (
-    <View style={common.veil}>
+    <View style={common.overlay}>
       <SvgXml xml={TURTLE_XML} {...square(size)} />
     </View>
   );

@@ -24,7 +24,7 @@ export function Sheet({ paper, scale, box = { ...paper, left: 0, top: 0 }, child
   return (
     <View
       collapsable={false}
-      style={[common.pinned, common.ownLayer, { left, top, width, height }]}
+      style={[common.absolute, common.ownLayer, { left, top, width, height }]}
     >
       <Svg width={width} height={height} viewBox={inUnits.join(' ')}>
         <G

@@ -23,7 +23,7 @@ function EmptyBook() {
       accessible
       role="img"
       aria-label="The album is empty"
-      style={[common.veil, common.centred]}
+      style={[common.overlay, common.centred]}
     >
       <Emoji name="book" size={Math.min(canvas.width, canvas.height) * 0.6} />
     </View>
@@ -32,16 +32,16 @@ function EmptyBook() {
 
 export default function AlbumScreen() {
   const styles = useLookStyles(stylesFor);
-  const { calm } = useLook();
+  const { reducedMotion } = useLook();
   const { canvas } = useLayout();
-  const isRead = useToyState(({ pagesToCome }) => pagesToCome === 0);
+  const isRead = useToyState(({ unreadPageCount }) => unreadPageCount === 0);
   const count = useToyState(({ pages }) => pages.length);
   const index = useToyState(shownIndexOf);
   const hasPages = isRead && count > 0;
   const entrance = useEntrance();
   const opening = useAnimatedStyle(() => ({
     opacity: entrance.get(),
-    transform: [{ scale: calm ? 1 : 1 - 0.15 * (1 - entrance.get()) ** 2 }],
+    transform: [{ scale: reducedMotion ? 1 : 1 - 0.15 * (1 - entrance.get()) ** 2 }],
   }));
 
   return (
@@ -65,7 +65,7 @@ const stylesFor = (colors) =>
     shelf: {
       position: 'absolute',
       backgroundColor: colors.shelf,
-      borderRadius: radii.plump,
+      borderRadius: radii.lg,
       overflow: 'hidden',
     },
   });

@@ -2,7 +2,7 @@ import appJson from '../../app.json';
 import { unpackPage } from '../../engine/album';
 import { perFriend } from '../../engine/friends';
 import { MAX_LESSON_COMMANDS, MAX_PAGES, MAX_SEGMENTS } from '../../engine/limits';
-import { writePage } from '../../services/keeping/records';
+import { writePage } from '../../services/saving/records';
 import { createAndroidStorage, createMemoryStorage, MEGABYTE } from '../support/memoryStorage';
 import { pageOf, pagesOf, scribble, storedAlbum } from '../support/pictures';
 import { beginLaunch, launch } from '../support/playground';
@@ -105,7 +105,7 @@ test('a page saved while the album is still being read goes last, and counts to 
   const play = beginLaunch(storage);
   await new Promise((resolve) => setImmediate(resolve));
   play.tap('step');
-  expect(play.state.pagesToCome).toBe(199);
+  expect(play.state.unreadPageCount).toBe(199);
   play.savePage();
   const [id] = play.pageIds;
   expect(play.savePage()).toEqual({ album: 'shake' });

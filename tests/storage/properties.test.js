@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { unpackPage } from '../../engine/album';
 import { DICE_COUNTS } from '../../engine/dice';
 import { PRIMITIVES } from '../../engine/turtle';
-import { readFriends, readPage, writePage } from '../../services/keeping/records';
+import { readFriends, readPage, writePage } from '../../services/saving/records';
 import { createFakeClock } from '../support/fakeClock';
 import { createMemoryStorage, isWrite } from '../support/memoryStorage';
 import { pageOf, scribble } from '../support/pictures';

@@ -3,7 +3,7 @@
 import { perFriend } from '../../engine/friends';
 import { packSegments } from '../../engine/packing';
 import { FRESH_TURTLE, perform } from '../../engine/turtle';
-import { writePage } from '../../services/keeping/records';
+import { writePage } from '../../services/saving/records';
 import { programOf } from './programs';
 
 /** A seeded random walk that stays on the canvas, changing colour every `colorEvery` steps. */

@@ -3,7 +3,7 @@
 import { FLASH_MS } from '../../engine/album';
 import { TICK_MS } from '../../engine/runner';
 import { createToy } from '../../engine/toy';
-import { keepStored } from '../../services/keeping';
+import { startSaving } from '../../services/saving';
 import { createFakeClock } from './fakeClock';
 import { friendsKnowing, pressesOf, textOf } from './programs';
 
@@ -93,7 +93,7 @@ export function playground({ lessons, pages = [] } = {}) {
 /** A toy that has begun to load from storage. */
 export function beginLaunch(storage, clock = createFakeClock()) {
   const play = playWith(clock);
-  keepStored({ toy: play, storage, clock });
+  startSaving({ toy: play, storage, clock });
   return play;
 }
 

@@ -8,6 +8,6 @@ import { radii, useLook } from '../../../context/LookContext';
 
 export function Dimmer({ style }) {
   const { colors } = useLook();
-  const shade = { backgroundColor: colors.shelf, borderRadius: radii.round };
-  return <Animated.View testID="page-shade" style={[common.veil, shade, style]} />;
+  const shade = { backgroundColor: colors.shelf, borderRadius: radii.md };
+  return <Animated.View testID="page-shade" style={[common.overlay, shade, style]} />;
 }

@@ -8,7 +8,7 @@ import Animated from 'react-native-reanimated';
 import { common } from '../../../components/shapes';
 import { gaps, radii, useLookStyles } from '../../../context/LookContext';
 import { useToy, useToyState } from '../../../context/ToyContext';
-import { useDoom } from '../hooks/useDoom';
+import { useDeletionMotion } from '../hooks/useDeletionMotion';
 import { usePageBox } from '../hooks/usePageBox';
 import { Dimmer } from './Dimmer';
 import { PagePicture } from './PagePicture';
@@ -20,7 +20,7 @@ export const Page = memo(function Page({ page }) {
   const toy = useToy();
   const styles = useLookStyles(stylesFor);
   const box = usePageBox();
-  const doom = useDoom(page.id);
+  const doom = useDeletionMotion(page.id);
   const isShown = useToyState(({ shownPageId }) => shownPageId === page.id);
   // The page in view is drawn first, and its neighbours after it.
   const isInked = useDeferredValue(true, isShown);
@@ -41,7 +41,10 @@ export const Page = memo(function Page({ page }) {
       <Animated.View testID="page" style={[styles.page, box, doom.body]}>
         <PagePicture page={page} isInked={isInked} />
         <Dimmer style={doom.shade} />
-        <Animated.View testID="page-outline" style={[common.veil, styles.outline, doom.outline]} />
+        <Animated.View
+          testID="page-outline"
+          style={[common.overlay, styles.outline, doom.outline]}
+        />
       </Animated.View>
     </GestureDetector>
   );
@@ -50,5 +53,5 @@ export const Page = memo(function Page({ page }) {
 const stylesFor = (colors) =>
   StyleSheet.create({
     page: { position: 'absolute' },
-    outline: { borderWidth: gaps.tight, borderColor: colors.red, borderRadius: radii.round },
+    outline: { borderWidth: gaps.xs, borderColor: colors.red, borderRadius: radii.md },
   });

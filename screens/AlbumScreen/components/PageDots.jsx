@@ -19,16 +19,16 @@ export function PageDots({ count, index }) {
   const last = first + length - 1;
 
   function dotFor(at) {
-    if (at === index) return disc(gaps.snug);
+    if (at === index) return disc(gaps.sm);
     const meansMore = (at === first && first > 0) || (at === last && last < count - 1);
-    return { ...disc(meansMore ? gaps.tight / 2 : gaps.tight), opacity: 0.6 };
+    return { ...disc(meansMore ? gaps.xs / 2 : gaps.xs), opacity: 0.6 };
   }
 
   const height = canvas.height - page.top - page.height;
   return (
-    <View style={[common.pinned, common.centred, styles.row, { height }]}>
+    <View style={[common.absolute, common.centred, styles.row, { height }]}>
       {Array.from({ length }, (_, n) => first + n).map((at) => (
-        <View key={at} style={[square(gaps.roomy), common.centred]}>
+        <View key={at} style={[square(gaps.md), common.centred]}>
           <View
             testID={at === index ? 'shown-dot' : 'dot'}
             style={[dotFor(at), { backgroundColor: colors.onAccent }]}

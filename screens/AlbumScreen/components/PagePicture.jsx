@@ -28,7 +28,7 @@ export const PagePicture = memo(function PagePicture({ page, isInked = true }) {
   const paper = usePageBox();
   const trained = FRIEND_IDS.filter((id) => page.certificates[id].length > 0);
   return (
-    <View testID="page-picture" style={[common.veil, styles.paper]}>
+    <View testID="page-picture" style={[common.overlay, styles.paper]}>
       {isInked && <PageInk page={page} paper={paper} />}
       <View style={styles.friends}>
         {trained.map((id) => (
@@ -41,11 +41,11 @@ export const PagePicture = memo(function PagePicture({ page, isInked = true }) {
 
 const stylesFor = (colors) =>
   StyleSheet.create({
-    paper: { backgroundColor: colors.paper, borderRadius: radii.round, overflow: 'hidden' },
+    paper: { backgroundColor: colors.paper, borderRadius: radii.md, overflow: 'hidden' },
     friends: {
       position: 'absolute',
-      left: gaps.tight,
-      bottom: gaps.tight,
+      left: gaps.xs,
+      bottom: gaps.xs,
       flexDirection: 'row',
     },
   });

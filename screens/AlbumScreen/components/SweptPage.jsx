@@ -8,13 +8,13 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useLook } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { PARTING_MS } from '../../../engine/deletion';
-import { DIMMED, SUNK } from '../hooks/useDoom';
+import { DIMMED, SUNK } from '../hooks/useDeletionMotion';
 import { usePageBox } from '../hooks/usePageBox';
 import { Dimmer } from './Dimmer';
 import { PagePicture } from './PagePicture';
 
 function Sweeping({ page }) {
-  const { calm } = useLook();
+  const { reducedMotion } = useLook();
   const { canvas, spots, size } = useLayout();
   const box = usePageBox();
   const progress = useEntrance(PARTING_MS * 0.9);
@@ -22,7 +22,7 @@ function Sweeping({ page }) {
   const toRakeY = spots.rake.top + size / 2 - (canvas.top + canvas.height / 2);
 
   const sweep = useAnimatedStyle(() => {
-    if (calm) return { opacity: 1 - progress.get() };
+    if (reducedMotion) return { opacity: 1 - progress.get() };
     const gone = progress.get() ** 2;
     return {
       transform: [
@@ -35,7 +35,7 @@ function Sweeping({ page }) {
   });
 
   return (
-    <Animated.View testID="swept-page" style={[common.pinned, box, sweep]}>
+    <Animated.View testID="swept-page" style={[common.absolute, box, sweep]}>
       <PagePicture page={page} />
       <Dimmer style={{ opacity: DIMMED }} />
     </Animated.View>

@@ -27,7 +27,7 @@ function Chip({ size, isCounting }) {
   }, [isCounting, timeLeft]);
 
   const countdown = (
-    <View style={common.veil}>
+    <View style={common.overlay}>
       <Ring testID="undo-ring" fill={timeLeft} size={size} color={colors.red} />
     </View>
   );
@@ -66,7 +66,7 @@ export function UndoChip() {
   if (!deletion || deletion.phase === 'wiggling') return null;
 
   const size = buttonSize * 2;
-  const top = page.top + Math.max(gaps.snug, page.height * 0.1);
+  const top = page.top + Math.max(gaps.sm, page.height * 0.1);
   return (
     <View style={[square(size), { position: 'absolute', top, left: (canvas.width - size) / 2 }]}>
       <Backstop />

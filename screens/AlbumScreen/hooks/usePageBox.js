@@ -8,8 +8,8 @@ import { gaps } from '../../../context/LookContext';
 export function usePageBox() {
   const { canvas } = useLayout();
   return useMemo(() => {
-    const margin = Math.min(canvas.width, canvas.height) > 450 ? gaps.wide : gaps.snug;
-    const foot = margin + gaps.roomy;
+    const margin = Math.min(canvas.width, canvas.height) > 450 ? gaps.lg : gaps.sm;
+    const foot = margin + gaps.md;
     const [width, height] = [canvas.width - 2 * margin, canvas.height - margin - foot];
     return { left: margin, top: margin, width, height: Math.max(height, 1) };
   }, [canvas]);

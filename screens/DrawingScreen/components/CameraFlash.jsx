@@ -11,13 +11,13 @@ import { useToyState } from '../../../context/ToyContext';
 import { FLASH_MS } from '../../../engine/album';
 
 function Flash() {
-  const { colors, calm } = useLook();
+  const { colors, reducedMotion } = useLook();
   const { size } = useLayout();
   const progress = useEntrance(FLASH_MS);
   const fading = useAnimatedStyle(() => ({ opacity: 1 - progress.get() ** 2 }));
-  const glare = !calm && { backgroundColor: colors.onAccent };
+  const glare = !reducedMotion && { backgroundColor: colors.onAccent };
   return (
-    <Animated.View testID="flash" style={[common.veil, common.centred, glare, fading]}>
+    <Animated.View testID="flash" style={[common.overlay, common.centred, glare, fading]}>
       <ControlPicture name="album" size={size * 3} color={colors.onPaper} />
     </Animated.View>
   );

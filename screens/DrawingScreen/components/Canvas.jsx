@@ -18,9 +18,9 @@ function Paper({ children }) {
   const { canvas } = useLayout();
   const busy = useToyState((state) => state.busy);
   return (
-    <View testID="canvas" aria-busy={busy} style={[common.pinned, canvas, styles.paper]}>
+    <View testID="canvas" aria-busy={busy} style={[common.absolute, canvas, styles.paper]}>
       {children}
-      <View style={[common.veil, styles.edge]} />
+      <View style={[common.overlay, styles.edge]} />
     </View>
   );
 }
@@ -39,9 +39,9 @@ export const Canvas = memo(function Canvas() {
 
 const stylesFor = (colors) =>
   StyleSheet.create({
-    paper: { backgroundColor: colors.paper, borderRadius: radii.plump, overflow: 'hidden' },
+    paper: { backgroundColor: colors.paper, borderRadius: radii.lg, overflow: 'hidden' },
     edge: {
-      borderRadius: radii.plump,
+      borderRadius: radii.lg,
       borderWidth: StyleSheet.hairlineWidth,
       borderColor: colors.hairline,
     },

@@ -22,7 +22,7 @@ const PLACES = 2 * COLUMNS;
 const MOMENTS = [0, 0.07, 0.12, 0.78, 0.97];
 
 function useCeremony(id, width) {
-  const { calm } = useLook();
+  const { reducedMotion } = useLook();
   const { canvas, spots, size } = useLayout();
   const progress = useEntrance(CERTIFICATE_MS);
   const toBadgeX = spots[id].left + size * BADGE.centre - (canvas.left + canvas.width / 2);
@@ -31,7 +31,7 @@ function useCeremony(id, width) {
 
   return useAnimatedStyle(() => {
     const through = (values) => interpolate(progress.get(), MOMENTS, values, 'clamp');
-    if (calm) return { opacity: through([0, 1, 1, 1, 0]) };
+    if (reducedMotion) return { opacity: through([0, 1, 1, 1, 0]) };
     const flown = through([0, 0, 0, 0, 1]) ** 2;
     return {
       opacity: through([0, 1, 1, 1, 1]),
@@ -56,7 +56,7 @@ function Award({ friend }) {
   const shown = friend.program.slice(0, isCut ? PLACES - 1 : PLACES);
 
   return (
-    <View style={[common.pinned, canvas, common.centred]}>
+    <View style={[common.absolute, canvas, common.centred]}>
       <Animated.View
         testID="certificate"
         accessible
@@ -70,7 +70,7 @@ function Award({ friend }) {
           ))}
           {isCut && <Glyph name="dots-horizontal" size={size} color={colors.onPaper} />}
         </View>
-        <View style={[common.pinned, { right: padding / 2, top: padding / 2 }]}>
+        <View style={[common.absolute, { right: padding / 2, top: padding / 2 }]}>
           <Emoji name="medal" size={size * 1.6} />
         </View>
       </Animated.View>
@@ -89,7 +89,7 @@ const stylesFor = (colors) =>
       alignItems: 'center',
       backgroundColor: colors.paper,
       borderColor: colors.amber,
-      borderRadius: radii.plump,
+      borderRadius: radii.lg,
       boxShadow: `0 4px 16px ${colors.shadow}`,
     },
     commands: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },

@@ -18,11 +18,11 @@ function Lesson({ pupil }) {
   const size = Math.round(Math.max(32, buttonSize * 0.6));
   const pitch = size * COMMAND_PITCH;
   // The pupil heads the strip, and the info icon keeps the far corner.
-  const places = Math.floor((canvas.width - buttonSize - gaps.roomy - size) / pitch);
+  const places = Math.floor((canvas.width - buttonSize - gaps.md - size) / pitch);
   const isCut = pupil.program.length > places;
   const shown = pupil.program.slice(-Math.max(1, isCut ? places - 1 : places));
   return (
-    <View style={[common.veil, styles.frame, { borderWidth: Math.round(buttonSize / 9) }]}>
+    <View style={[common.overlay, styles.frame, { borderWidth: Math.round(buttonSize / 9) }]}>
       <View testID="lesson" style={[styles.strip, { height: size * 1.4 }]}>
         <View style={[disc(size), styles.pupil]}>
           <FriendPicture id={pupil.id} state={pupil.state} size={size} />
@@ -47,7 +47,7 @@ export function Classroom() {
 
 const stylesFor = (colors) =>
   StyleSheet.create({
-    frame: { borderColor: colors.green, borderRadius: radii.plump },
+    frame: { borderColor: colors.green, borderRadius: radii.lg },
     strip: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.greenWash },
-    pupil: { marginHorizontal: gaps.tight, backgroundColor: colors.green },
+    pupil: { marginHorizontal: gaps.xs, backgroundColor: colors.green },
   });

@@ -49,7 +49,7 @@ function SaveWarning() {
   const size = useLayout().size * 0.42;
   const corner = { right: 0, top: 0, backgroundColor: colors.amber };
   return (
-    <View testID="save-warning" style={[common.pinned, disc(size), common.centred, corner]}>
+    <View testID="save-warning" style={[common.absolute, disc(size), common.centred, corner]}>
       <Glyph name="alert" size={size * 0.72} color={colors.onPaper} />
     </View>
   );

@@ -55,7 +55,7 @@ export function Ink() {
   const recentFrom = count - (count % RECENT_SEGMENTS);
   const tailFrom = count - (count % TAIL_SEGMENTS);
   return (
-    <View testID="ink" style={common.veil}>
+    <View testID="ink" style={common.overlay}>
       <Layer {...shared} from={0} to={recentFrom} batch={RECENT_SEGMENTS} />
       <Layer {...shared} from={recentFrom} to={tailFrom} batch={TAIL_SEGMENTS} />
       <Layer {...shared} from={tailFrom} to={count} batch={TAIL_SEGMENTS} />

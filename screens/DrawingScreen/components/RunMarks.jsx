@@ -45,7 +45,7 @@ export function RunMarks({ button, canWait }) {
   const { colors } = useLook();
   const { size } = useLayout();
   return (
-    <View style={common.veil}>
+    <View style={common.overlay}>
       <Svg viewBox="0 0 100 100" {...square(size)}>
         <Dots
           testID={`pips-${button}`}

@@ -17,7 +17,7 @@ import { useViewport } from '../hooks/useViewport';
 
 const TURTLE_UNITS = 54;
 const SMALLEST_TURTLE_PT = 42;
-const MOVER = [common.pinned, common.ownLayer, { alignItems: 'center' }];
+const MOVER = [common.absolute, common.ownLayer, { alignItems: 'center' }];
 
 const centredOn = (paper, { width, height }) => ({
   width,

@@ -58,15 +58,15 @@ export function SizeButton() {
 
 /** Center pulses while the turtle is off the canvas, or with reduced motion stays lit. */
 export function CenterButton() {
-  const { colors, calm } = useLook();
+  const { colors, reducedMotion } = useLook();
   const { size } = useLayout();
   const beat = useSharedValue(0);
 
   useToyChange(
     (state) => state.view === 'drawing' && isTurtleLost(state),
     (isLost) => {
-      beat.set(isLost && calm ? 0.5 : 0);
-      if (!isLost || calm) return;
+      beat.set(isLost && reducedMotion ? 0.5 : 0);
+      if (!isLost || reducedMotion) return;
       beat.set(
         withRepeat(steadily(1, CALL_HOME_MS), FOREVER, false, undefined, ReduceMotion.Never),
       );
@@ -83,7 +83,13 @@ export function CenterButton() {
         <ControlPicture name="center" size={size} />
         <Animated.View
           testID="center-pulse"
-          style={[common.veil, disc(size), common.centred, { backgroundColor: colors.blue }, pulse]}
+          style={[
+            common.overlay,
+            disc(size),
+            common.centred,
+            { backgroundColor: colors.blue },
+            pulse,
+          ]}
         >
           <ControlPicture name="center" size={size} color={colors.onAccent} />
         </Animated.View>

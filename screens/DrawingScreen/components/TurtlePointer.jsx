@@ -42,7 +42,7 @@ function Marker() {
       role="img"
       aria-label="The turtle is off the canvas"
       style={[
-        common.pinned,
+        common.absolute,
         square(size),
         common.centred,
         { left: reachX, top: reachY, transform },

@@ -3,7 +3,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { usePlayhead } from '../../../components/motion';
+import { useProgress } from '../../../components/motion';
 import { TICK_MS } from '../../../engine/runner';
 
 const shortestTurn = (fromDeg, toDeg) => ((toDeg - fromDeg + 540) % 360) - 180;
@@ -13,7 +13,7 @@ const shortestTurn = (fromDeg, toDeg) => ((toDeg - fromDeg + 540) % 360) - 180;
  * after React has committed, so the growing line moves on together with the ink that replaces it.
  */
 export function useGlide({ x, y, headingDeg }, stroke) {
-  const [progress, play] = usePlayhead(TICK_MS);
+  const [progress, play] = useProgress(TICK_MS);
   const glide = useSharedValue({ x, y, headingDeg, dx: 0, dy: 0, turn: 0 });
   const last = useRef({ x, y, headingDeg });
 

@@ -19,6 +19,6 @@ const stylesFor = (colors) =>
   StyleSheet.create({
     body: { color: colors.glyph, fontSize: 16, lineHeight: 23, flexShrink: 1 },
     name: { fontWeight: '700' },
-    heading: { fontSize: 21, lineHeight: 28, fontWeight: '700', marginTop: gaps.roomy },
+    heading: { fontSize: 21, lineHeight: 28, fontWeight: '700', marginTop: gaps.md },
     title: { fontSize: 21, lineHeight: 28, fontWeight: '700' },
   });

@@ -34,14 +34,14 @@ export function Recipe({ title, note, lines }) {
 const stylesFor = (colors) =>
   StyleSheet.create({
     card: {
-      gap: gaps.tight,
-      padding: gaps.snug,
+      gap: gaps.xs,
+      padding: gaps.sm,
       backgroundColor: colors.button,
-      borderRadius: radii.round,
+      borderRadius: radii.md,
       borderWidth: StyleSheet.hairlineWidth,
       borderColor: colors.hairline,
     },
-    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gaps.tight },
+    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gaps.xs },
     instruction: { minWidth: 120 },
     presses: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
   });

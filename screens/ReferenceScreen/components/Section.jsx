@@ -48,7 +48,7 @@ export function Section({ title, entries }) {
 
 const stylesFor = (colors) =>
   StyleSheet.create({
-    entry: { flexDirection: 'row', gap: gaps.snug },
+    entry: { flexDirection: 'row', gap: gaps.sm },
     disc: {
       backgroundColor: colors.button,
       borderWidth: StyleSheet.hairlineWidth,

@@ -1,12 +1,12 @@
 // Loads the toy from storage, then saves it after every change. Writes go one at a time, so they
 // land in order, and each round does whatever is unsaved, so a failed write is retried by the next.
 
-import { createAlbumKeeper } from './albumKeeper';
-import { createFriendsKeeper } from './friendsKeeper';
+import { createAlbumSaver } from './albumSaver';
+import { createFriendsSaver } from './friendsSaver';
 
-export async function keepStored({ toy, storage, clock }) {
-  const friends = createFriendsKeeper({ toy, storage });
-  const album = createAlbumKeeper({ toy, storage, clock });
+export async function startSaving({ toy, storage, clock }) {
+  const friends = createFriendsSaver({ toy, storage });
+  const album = createAlbumSaver({ toy, storage, clock });
   let rounds = Promise.resolve();
   let isRoundWaiting = false;
 

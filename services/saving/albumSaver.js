@@ -12,7 +12,7 @@ const SLICE_MS = 8;
 
 const keyOf = (id) => PAGE_PREFIX + id;
 
-export function createAlbumKeeper({ toy, storage, clock }) {
+export function createAlbumSaver({ toy, storage, clock }) {
   let listed = [];
   let unlisted = [];
   let order = []; // every page that storage may hold, also those that cannot be read

@@ -4,7 +4,7 @@ import { readFriends, writeFriends } from './records';
 
 const FRIENDS_KEY = 'friends';
 
-export function createFriendsKeeper({ toy, storage }) {
+export function createFriendsSaver({ toy, storage }) {
   const current = () => toy.store.getState().friends;
   let saved = current();
   let wasRead = false;

@@ -7,12 +7,13 @@ const { chromium } = require('@playwright/test');
 const { launchOptions } = require('./chromium');
 
 const PAPER = '#FFFEFA';
-const RING_COLORS = ['#0072B2', '#5B2A9D', '#CC5C9E', '#D9480F', '#BD8000', '#009E73'];
+const RING_COLORS = ['#0A55B8', '#5B2A9D', '#CC5C9E', '#D9480F', '#BD8000', '#009E73'];
 
 // `reach` is how much of the icon the art fills. Android crops its own to the middle two thirds.
 const ICONS = [
   { path: 'assets/icon.png', side: 1024, reach: 0.86, ground: PAPER },
   { path: 'assets/adaptive-icon.png', side: 1024, reach: 0.58, ground: 'none' },
+  { path: 'assets/splash.png', side: 768, reach: 0.9, ground: 'none' },
   { path: 'assets/favicon.png', side: 96, reach: 1, ground: 'none' },
 ];
 

@@ -37,6 +37,22 @@ describe('the generated config', () => {
     });
   });
 
+  test('turns right-to-left layout off', () => {
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+    expect(android.strings.resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
+    });
+  });
+
+  test('launches with the turtle', () => {
+    const launchTheme = android.styles.resources.style.find(
+      ({ $ }) => $.name === 'Theme.App.SplashScreen',
+    );
+    expect(launchTheme.item.map(({ _ }) => _)).toContain('@drawable/splashscreen_logo');
+    expect(JSON.stringify(ios.splashScreenStoryboard)).toContain('SplashScreenLogo');
+  });
+
   test('is for tablets and phones in any orientation, with no status bar', () => {
     expect(config.ios).toMatchObject({
       supportsTablet: true,
@@ -52,6 +68,12 @@ describe('the generated config', () => {
     );
     expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
   });
+});
+
+test('Reanimated keeps its settled values, and `expo install` leaves its version alone', () => {
+  const { version } = require('react-native-reanimated/package.json');
+  expect(version.localeCompare('4.5.5', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+  expect(require('../../package.json').expo.install.exclude).toContain('react-native-reanimated');
 });
 
 test('only debug builds may reach the network, for the bundler', () => {

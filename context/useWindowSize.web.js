@@ -1,0 +1,3 @@
+// In a browser the safe area's frame is measured again only when the insets change.
+
+export { useWindowDimensions as useWindowSize } from 'react-native';

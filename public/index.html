@@ -2,7 +2,10 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no, viewport-fit=cover"
+    />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -23,7 +26,7 @@
       }
     </style>
   </head>
-  <body>
+  <body oncontextmenu="return false;">
     <div id="root"></div>
   </body>
 </html>

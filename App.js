@@ -6,20 +6,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LayoutProvider } from './context/LayoutContext';
 import { LookProvider } from './context/LookContext';
-import { ToyProvider, useToyState } from './context/ToyContext';
+import { ToyProvider } from './context/ToyContext';
 import AlbumScreen from './screens/AlbumScreen';
 import DrawingScreen from './screens/DrawingScreen';
 import ReferenceScreen from './screens/ReferenceScreen';
 import { device as realDevice } from './services/device';
 
-// A phone set to a right-to-left language would otherwise mirror the layout, ink and all.
+// A right-to-left language would mirror the layout, ink and all. Builds turn that off; Expo Go does not.
 const ROOT_STYLE = { flex: 1, direction: 'ltr' };
-
-function Overlay() {
-  const view = useToyState((state) => state.view);
-  if (view === 'album') return <AlbumScreen />;
-  return view === 'reference' ? <ReferenceScreen /> : null;
-}
 
 export default function App({ device = realDevice }) {
   return (
@@ -30,7 +24,8 @@ export default function App({ device = realDevice }) {
             <ToyProvider device={device}>
               <StatusBar hidden />
               <DrawingScreen />
-              <Overlay />
+              <AlbumScreen />
+              <ReferenceScreen />
             </ToyProvider>
           </LayoutProvider>
         </LookProvider>

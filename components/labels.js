@@ -12,7 +12,6 @@ const LABELS = {
   album: 'Album',
   info: 'Reference for adults',
   back: 'Back',
-  undo: 'Keep the picture',
   monkey: 'Monkey',
   elephant: 'Elephant',
   owl: 'Owl',

@@ -1,46 +1,68 @@
-// The app's few ways of moving. Each effect picks its own calm form for reduced motion, so none
-// is left to Reanimated, which would skip it and show nothing.
+// The app's few ways of moving, as Reanimated's CSS animations and transitions. They run on the UI
+// thread of a phone and in a browser's compositor, so their frames cost JavaScript nothing.
 
-import { useEffect, useMemo } from 'react';
-import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { css } from 'react-native-reanimated';
 
-const QUICK_MS = 200;
+export const QUICK_MS = 200;
 
-export const SOFT_SPRING = { duration: 400, dampingRatio: 0.55 };
+export const transition = (property, ms = QUICK_MS, easing = 'ease-out') => ({
+  transitionProperty: property,
+  transitionDuration: ms,
+  transitionTimingFunction: easing,
+});
 
-export const quickly = (value) =>
-  withTiming(value, { duration: QUICK_MS, reduceMotion: ReduceMotion.Never });
-
-export const steadily = (value, duration) =>
-  withTiming(value, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never });
-
-/** Rises from 0 to 1 and falls back, `times` times, as progress goes from 0 to 1. */
-export function hump(progress, times = 1) {
-  'worklet';
-  return progress >= 1 ? 0 : Math.abs(Math.sin(progress * times * Math.PI));
+/** Evenly spaced poses, or poses by their percentage of the time. */
+function keyframesOf(poses, stretch = 1) {
+  const timed = Array.isArray(poses)
+    ? poses.map((pose, at) => [(100 * at) / (poses.length - 1), pose])
+    : Object.entries(poses);
+  const offsetOf = (percent) => `${(percent * stretch).toFixed(2)}%`;
+  return css.keyframes(Object.fromEntries(timed.map(([at, pose]) => [offsetOf(at), pose])));
 }
 
-/** Swings between -1 and 1, `times` times, as progress goes from 0 to 1. */
-export function sway(progress, times) {
-  'worklet';
-  return progress >= 1 ? 0 : Math.sin(progress * times * 2 * Math.PI);
+/** A style that plays the poses when it is applied. */
+export const animation = (poses, ms, settings) => ({
+  animationName: keyframesOf(poses),
+  animationDuration: ms,
+  animationTimingFunction: 'ease-in-out',
+  ...settings,
+});
+
+/**
+ * Returns a function from a count to a style that plays again whenever the count goes up by one.
+ * Only a change of keyframes restarts an animation, so it takes turns with an all but equal twin.
+ */
+export function repeatable(poses, ms, settings) {
+  const style = animation(poses, ms, settings);
+  const twins = [style, { ...style, animationName: keyframesOf(poses, 0.9999) }];
+  return (count) => twins[count % 2];
 }
 
-/** A progress that rests at 1, and a function that runs it from 0 to 1. */
-export function useProgress(duration) {
-  const progress = useSharedValue(1);
-  return useMemo(() => {
-    function play() {
-      progress.set(0);
-      progress.set(steadily(1, duration));
-    }
-    return [progress, play];
-  }, [progress, duration]);
-}
+// Poses from lists of values.
+export const fades = (...values) => values.map((opacity) => ({ opacity }));
+export const transforms = (name, ...values) =>
+  values.map((value) => ({ transform: [{ [name]: value }] }));
 
-/** A progress that runs from 0 to 1 once, when the component appears. */
-export function useEntrance(duration = QUICK_MS) {
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(steadily(1, duration)), [progress, duration]);
-  return progress;
-}
+export const FADE_IN = animation(fades(0, 1), QUICK_MS);
+
+/** How a view opens: from 0.85 of its size, with a fade. */
+export const GROW_IN = animation(
+  [
+    { opacity: 0, transform: [{ scale: 0.85 }] },
+    { opacity: 1, transform: [{ scale: 1 }] },
+  ],
+  QUICK_MS,
+  { animationTimingFunction: 'ease-out' },
+);
+
+const LEAVING = { animationTimingFunction: 'ease-in', animationFillMode: 'forwards' };
+const FADE_OUT = animation(fades(1, 0), QUICK_MS, LEAVING);
+const SHRINK = animation(transforms('scale', 1, 0.001), QUICK_MS, LEAVING);
+
+/** A style that draws a view into a point, given from its own corner, or else just fades it. */
+export const vanishInto = ({ x, y }, { ms, afterMs = 0, reducedMotion }) => ({
+  ...(reducedMotion ? FADE_OUT : SHRINK),
+  animationDuration: ms,
+  animationDelay: afterMs,
+  transformOrigin: [x, y, 0],
+});

@@ -6,6 +6,12 @@ export const square = (size) => ({ width: size, height: size });
 
 export const disc = (size) => ({ ...square(size), borderRadius: size / 2 });
 
+/** The middle of a button of `size` at a `spot`, as a point from the corner of `box`. */
+export const middleOf = (spot, size, box) => ({
+  x: spot.left + size / 2 - box.left,
+  y: spot.top + size / 2 - box.top,
+});
+
 /** Path data for round dots at the given [x, y] points. */
 export function dotsPath(points, radius) {
   const arc = (dx) => `a${radius} ${radius} 0 1 0 ${dx} 0`;
@@ -18,6 +24,7 @@ export const common = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   // Covers its parent and lets every touch through.
   overlay: { position: 'absolute', left: 0, top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  // Placed by its own left and top, and lets every touch through.
   absolute: { position: 'absolute', pointerEvents: 'none' },
   // Painted apart from what it overlaps. A phone does that for every view; a browser must be asked.
   ownLayer: Platform.select({ web: { willChange: 'transform' }, default: {} }),

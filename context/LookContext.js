@@ -5,25 +5,27 @@ import { useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 export const INKS = [
-  { name: 'blue', color: '#0072B2' },
+  { name: 'blue', color: '#0A55B8' },
   { name: 'violet', color: '#5B2A9D' },
   { name: 'pink', color: '#CC5C9E' },
   { name: 'red', color: '#D9480F' },
   { name: 'gold', color: '#BD8000' },
   { name: 'green', color: '#009E73' },
-  { name: 'sky blue', color: '#2394CF' },
+  { name: 'sky blue', color: '#0096CC' },
   { name: 'black', color: '#26262B' },
 ];
 
 export const gaps = { xs: 8, sm: 13, md: 21, lg: 34, xl: 55 };
 export const radii = { md: 12, lg: 16 };
 
-const CONSTANT_COLORS = {
+export const CONSTANT_COLORS = {
   onPaper: '#26262B',
   faintOnPaper: '#73737B',
   paperWash: 'rgba(255, 255, 255, 0.6)',
   onAccent: '#FFFFFF',
   green: '#1E9150',
+  leftTurnWash: '#FFEBCB',
+  rightTurnWash: '#D9D2FF',
   greenWash: 'rgba(30, 145, 80, 0.22)',
   amber: '#FBBF24',
   amberEdge: '#8A5A00',

@@ -3,25 +3,27 @@
 import { createContext, use, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { isCanvasInSight } from '../engine/state';
 import { createToy } from '../engine/toy';
 import { onBackButton } from '../services/backButton';
 import { onForegroundChange } from '../services/foreground';
+import { keepAwake } from '../services/keepAwake';
 import { startSaving } from '../services/saving';
 import { useLayout } from './LayoutContext';
 
 const ToyContext = createContext(null);
 
 export function ToyProvider({ device, children }) {
-  const [toy] = useState(() => createToy(device));
-  const { canvas } = useLayout();
+  const { width, height } = useLayout().canvas;
+  const [toy] = useState(() => createToy({ ...device, canvasSize: { width, height } }));
   const isOverlaid = useStore(toy.store, ({ view }) => view !== 'drawing');
+  const isDrawing = useStore(toy.store, (state) => state.busy && isCanvasInSight(state));
 
-  useLayoutEffect(() => toy.setPaper(canvas), [toy, canvas]);
+  useLayoutEffect(() => toy.setCanvasSize({ width, height }), [toy, width, height]);
+  useEffect(() => startSaving({ toy, ...device }), [toy, device]);
   useEffect(() => onForegroundChange(toy.setForeground), [toy]);
   useEffect(() => (isOverlaid ? onBackButton(toy.backToDrawing) : undefined), [toy, isOverlaid]);
-  useEffect(() => {
-    startSaving({ toy, storage: device.storage, clock: device.clock });
-  }, [toy, device]);
+  useEffect(() => (isDrawing ? keepAwake() : undefined), [isDrawing]);
 
   return <ToyContext value={toy}>{children}</ToyContext>;
 }
@@ -32,7 +34,7 @@ export const useToy = () => use(ToyContext);
 export const useToyState = (select) => useStore(useToy().store, select);
 
 /**
- * Calls `react` when part of the state changes, without rendering. Ticks reach buttons this way.
+ * Calls `react` when part of the state changes, without rendering.
  * `select` is taken once, so it must not depend on props that change.
  */
 export function useToyChange(select, react) {
@@ -40,4 +42,15 @@ export function useToyChange(select, react) {
   const [selector] = useState(() => select);
   const onChange = useEffectEvent(react);
   useEffect(() => store.subscribe(selector, (value) => onChange(value)), [store, selector]);
+}
+
+/** The last cue of some kinds that a button was given, as { kind, count }, or null before any. */
+export function useCue(button, ...kinds) {
+  const [cue, setCue] = useState(null);
+  useToyChange(
+    ({ cues }) => cues[button],
+    ({ kind }) =>
+      kinds.includes(kind) && setCue((last) => ({ kind, count: (last?.count ?? 0) + 1 })),
+  );
+  return cue;
 }

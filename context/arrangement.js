@@ -12,9 +12,10 @@ const PHONE_MARGIN = 4;
 
 const clamp = (least, value, most) => Math.floor(Math.max(least, Math.min(value, most)));
 
+/** The margin lies inside the insets, so that no button touches a system bar. */
 function safeBox(window, insets, margin) {
-  const [left, top, right, bottom] = ['left', 'top', 'right', 'bottom'].map((side) =>
-    Math.max(insets[side], margin),
+  const [left, top, right, bottom] = ['left', 'top', 'right', 'bottom'].map(
+    (side) => insets[side] + margin,
   );
   return { left, top, width: window.width - left - right, height: window.height - top - bottom };
 }
@@ -55,7 +56,7 @@ function phone(window, insets) {
   const safe = safeBox(window, insets, PHONE_MARGIN);
   const size = clamp(44, Math.min(safe.width / 7.4, safe.height / 9), 72);
   const across = Math.min(size + gaps.md, (safe.width - size) / (ROW_PLACES - 1));
-  const down = size + (safe.height > safe.width ? gaps.xs : PHONE_MARGIN);
+  const down = size + (safe.height > safe.width ? gaps.xs : PHONE_MARGIN / 2);
   const spare = (safe.width - size - (ROW_PLACES - 1) * across) / 2;
   const apart = Math.min(spare, gaps.xl);
   const left = safe.left + spare - apart / 2;
@@ -72,11 +73,17 @@ function phone(window, insets) {
 const wholePoints = (box) =>
   Object.fromEntries(Object.entries(box).map(([side, value]) => [side, Math.round(value)]));
 
-/** Returns the buttons' `size`, the `canvas` box, and each button's corner in `spots`. */
+/**
+ * Returns the buttons' `size`, the size of a command in a lesson (`tileSize`), the `canvas` box, and
+ * each button's corner in `spots`. The undo chip and the info icon lie in the canvas's top corners.
+ */
 export function arrange(window, insets) {
-  const isTablet = window.width >= 700 && window.height >= 540;
+  const usable = safeBox(window, insets, 0);
+  const isTablet = usable.width >= 700 && usable.height >= 540;
   const { size, spots, ...boxes } = (isTablet ? tablet : phone)(window, insets);
   const canvas = wholePoints({ ...boxes.canvas, height: Math.max(boxes.canvas.height, size) });
   const info = { left: canvas.left + canvas.width - size, top: canvas.top };
-  return { size, canvas, spots: { ...spots, info } };
+  const undo = { left: canvas.left + gaps.xs, top: canvas.top + gaps.xs };
+  const tileSize = Math.round(Math.max(32, size * 0.56));
+  return { size, tileSize, canvas, spots: { ...spots, info, undo } };
 }

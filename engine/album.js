@@ -2,86 +2,93 @@
 // their segments packed, so only those being looked at take up room.
 
 import { shake } from './cues';
-import { perFriend } from './friends';
+import { friendKnowing, losesLesson, perFriend } from './friends';
 import { MAX_PAGES } from './limits';
 import { packSegments, unpackSegments } from './packing';
 import { createTimer } from './timer';
-import { frameOf, viewportOf } from './viewport';
+import { frameAround } from './viewport';
 
 export const FLASH_MS = 400;
 
-/** A packed page as an AlbumPage, with its Segment[]. */
-export const unpackPage = (page) => ({ ...page, segments: unpackSegments(page.segments) });
+/** A page's picture: its Segment[], and their frame. */
+export function pictureOf({ packedSegments, canvasW, canvasH }) {
+  const segments = unpackSegments(packedSegments);
+  return { segments, frame: frameAround(segments, { width: canvasW, height: canvasH }) };
+}
 
 export const shownIndexOf = ({ pages, shownPageId }) =>
   pages.findIndex(({ id }) => id === shownPageId);
 
-/** In album view the buttons that draw are asleep: dimmed, and refusing every press. */
-export const isAsleep = ({ view }, button) =>
-  view === 'album' && !['rake', 'album', 'undo'].includes(button);
+const newestIdIn = (pages) => pages.at(-1)?.id ?? null;
 
-export function createAlbum({ store, clock, newId, drawing, school }) {
+export function createAlbum({ store, clock, newId, drawing, school, undo }) {
   const flash = createTimer(clock);
   let flashEndsAt = -Infinity;
+  let restored = null; // the page last brought back, and what it made of the canvas
 
-  const find = (pageId) => store.getState().pages.find(({ id }) => id === pageId);
-
-  function showNewest() {
-    store.setState(({ pages }) => ({ shownPageId: pages.at(-1)?.id ?? null }));
-  }
-
-  function snapshot({ segments, paper, frame, friends, turtle }) {
-    const viewport = viewportOf(paper, frame);
+  function pageFrom({ segments, frame, friends, turtle }) {
     return {
       id: newId(),
       createdAt: clock.date(),
-      segments: packSegments(segments),
-      canvasW: viewport.width,
-      canvasH: viewport.height,
+      packedSegments: packSegments(segments),
+      canvasW: frame.width,
+      canvasH: frame.height,
       certificates: perFriend((id) => friends[id].program),
       finalTurtle: turtle,
     };
   }
 
-  return {
-    showNewest,
+  /** Whether the canvas and the friends are still just a copy of a page in the album. */
+  const isUntouchedPage = (state) =>
+    state.pages.includes(restored?.page) &&
+    ['pictureId', 'segmentCount', 'friends'].every((key) => state[key] === restored[key]);
 
-    save(pressedAt) {
+  return {
+    showNewest: () => store.setState(({ pages }) => ({ shownPageId: newestIdIn(pages) })),
+
+    save({ downAt }) {
       const state = store.getState();
-      if (pressedAt < flashEndsAt) return;
+      if (downAt < flashEndsAt) return;
       const isFull = state.pages.length + state.unreadPageCount >= MAX_PAGES;
-      if (isFull || state.segments.length === 0) return shake('album');
-      store.setState({ pages: [...state.pages, snapshot(state)], flashing: true });
+      if (isFull || state.segmentCount === 0) return shake('album');
+      const page = pageFrom(state);
+      store.setState({ pages: [...state.pages, page], shownPageId: page.id, flashing: true });
       flashEndsAt = clock.now() + FLASH_MS;
       flash.set(FLASH_MS, () => store.setState({ flashing: false }));
     },
 
-    show(pageId) {
-      if (find(pageId)) store.setState({ shownPageId: pageId });
-    },
+    /** Puts a page on the canvas, and its certificates on the friends. */
+    restore(page) {
+      const state = store.getState();
+      const friends = perFriend((id) => friendKnowing(id, page.certificates[id], page.createdAt));
+      const replacesWork = state.segmentCount > 0 || losesLesson(state.friends, friends);
+      if (replacesWork && !isUntouchedPage(state)) undo.offer('page');
 
-    /** Puts a page on the canvas and its certificates on the friends. False if it is gone. */
-    restore(pageId) {
-      if (!find(pageId)) return false;
-      const page = unpackPage(find(pageId));
-      drawing.lay({ segments: page.segments, turtle: page.finalTurtle, frame: frameOf(page) });
-      school.restore(page);
-      return true;
+      drawing.replacePicture({ ...pictureOf(page), turtle: page.finalTurtle });
+      school.hideCertificate();
+      store.setState({ friends });
+      const { pictureId, segmentCount } = store.getState();
+      restored = { page, pictureId, segmentCount, friends };
     },
 
     /** Takes a page out. If it was the one shown, the next takes its place, or else the last. */
-    remove(pageId) {
+    remove(page) {
       const state = store.getState();
-      const pages = state.pages.filter(({ id }) => id !== pageId);
-      const successor = pages[shownIndexOf(state)] ?? pages.at(-1);
-      const shownPageId = state.shownPageId === pageId ? successor?.id : state.shownPageId;
-      store.setState({ pages, shownPageId: shownPageId ?? null });
+      const pages = state.pages.filter((other) => other !== page);
+      const successorId = pages[shownIndexOf(state)]?.id ?? newestIdIn(pages);
+      const shownPageId = state.shownPageId === page.id ? successorId : state.shownPageId;
+      store.setState({ pages, shownPageId });
     },
 
-    /** Takes in the stored pages, which are older than any saved while they were being read. */
-    receive(stored) {
-      store.setState(({ pages }) => ({ pages: [...stored, ...pages], unreadPageCount: 0 }));
-      showNewest();
+    /** Takes in all the pages, once storage has been read. One that is being looked at stays. */
+    receive(pages) {
+      const { view, unreadPageCount, shownPageId } = store.getState();
+      const isBrowsing = view === 'album' && unreadPageCount === 0 && shownPageId !== null;
+      store.setState({
+        pages,
+        unreadPageCount: 0,
+        shownPageId: isBrowsing ? shownPageId : newestIdIn(pages),
+      });
     },
   };
 }

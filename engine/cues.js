@@ -1,12 +1,14 @@
-// Wordless answers. A rule that refuses a press returns them as { button: cue }, and the screen
-// plays each on its button.
+// Wordless answers. A rule returns them as { button: cue }, and the screen plays each on its button.
 
 export const SHAKE = 'shake'; // "No."
 export const HINT = 'hint'; // "Try holding me."
 export const BECKON = 'beckon'; // "I am the reason."
 export const PULSE = 'pulse'; // "This is being done."
+export const HOP = 'hop'; // "I have learned it!"
 
 export const shake = (button) => ({ [button]: SHAKE });
+export const hint = (button) => ({ [button]: HINT });
+export const beckon = (...buttons) => Object.fromEntries(buttons.map((one) => [one, BECKON]));
 
 /** The state's cues with an answer added. Each is a new object, so a repeated cue plays again. */
 export function withCues(cues, answer) {

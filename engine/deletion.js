@@ -2,27 +2,32 @@
 //
 //   wiggling ──► waiting ──────────► counting ──► swept ──► (none)
 //    600 ms      finger on Rake        2 s
-//                   └───────── undo ───┴────────► spared ─► (none)
+//      └────────────┴───── undo ───────┴──────────────────► (none)
 
+import { shownIndexOf } from './album';
 import { shake } from './cues';
 import { createTimer } from './timer';
 
 export const WIGGLE_MS = 600;
 export const UNDO_MS = 2000;
-export const PARTING_MS = 500;
+export const SWEEP_MS = 500;
 
-export const canUndo = (deletion) => ['waiting', 'counting'].includes(deletion?.phase);
-const isPending = (deletion) => deletion?.phase === 'wiggling' || canUndo(deletion);
+// A page tap this soon after the chip has gone was meant for the chip.
+const LATE_TAP_MS = 1500;
 
-export function createDeletion({ store, clock, album, onTimeout }) {
+export const isChipShown = (deletion) => ['waiting', 'counting'].includes(deletion?.phase);
+const isPending = (deletion) => deletion?.phase === 'wiggling' || isChipShown(deletion);
+
+export function createDeletion({ store, clock, album }) {
   const timer = createTimer(clock);
   const current = () => store.getState().deletion;
+  let decidedAt = -Infinity; // when a page was last spared or swept
 
   function enter(phase, details) {
     store.setState({ deletion: { ...current(), ...details, phase } });
   }
 
-  function dismiss() {
+  function clear() {
     timer.cancel();
     store.setState({ deletion: null });
   }
@@ -33,37 +38,46 @@ export function createDeletion({ store, clock, album, onTimeout }) {
     timer.set(UNDO_MS, sweep);
   }
 
-  function offerUndo() {
+  function showChip() {
     enter('waiting');
     countOnceRakeIsFree();
   }
 
   function sweep() {
     const { page } = current();
-    enter('swept', { wasShown: store.getState().shownPageId === page.id });
-    album.remove(page.id);
-    timer.set(PARTING_MS, dismiss);
-    onTimeout();
+    const { shownPageId, turning } = store.getState();
+    decidedAt = clock.now();
+    enter('swept', { wasShown: shownPageId === page.id && !turning });
+    album.remove(page);
+    timer.set(SWEEP_MS, clear);
   }
 
   store.subscribe(({ held }) => held.rake, countOnceRakeIsFree);
 
   return {
-    /** Ends a deletion at any phase. A page that has not been swept is kept. */
-    dismiss,
-
-    begin() {
-      const { pages, shownPageId, unreadPageCount } = store.getState();
-      const page = pages.find(({ id }) => id === shownPageId);
-      if (!page || unreadPageCount > 0 || isPending(current())) return shake('rake');
-      enter('wiggling', { page, wasShown: true });
-      timer.set(WIGGLE_MS, offerUndo);
+    /** A hold begun while one page was going must not take the next one with it. */
+    begin({ downAt }) {
+      const state = store.getState();
+      const page = state.pages[shownIndexOf(state)];
+      const fillsView = page && state.unreadPageCount === 0 && !state.turning;
+      if (!fillsView || isPending(current()) || downAt < decidedAt) return shake('rake');
+      enter('wiggling', { page });
+      timer.set(WIGGLE_MS, showChip);
     },
 
     undo() {
-      if (!canUndo(current())) return;
-      enter('spared');
-      timer.set(PARTING_MS, dismiss);
+      if (!isPending(current())) return;
+      decidedAt = clock.now();
+      clear();
+    },
+
+    /** Whether a tap on a page is to be taken as a tap on the chip. */
+    isReachingForChip: ({ downAt }) => isPending(current()) || downAt < decidedAt + LATE_TAP_MS,
+
+    /** Ends a deletion at any phase. A page that has not been swept is kept. */
+    dismiss() {
+      decidedAt = -Infinity;
+      clear();
     },
   };
 }

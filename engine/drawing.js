@@ -1,47 +1,86 @@
 // What the turtle buttons, the dice, the friends and Rake do to the drawing.
 
-import { HINT, shake } from './cues';
+import { beckon, hint, shake } from './cues';
 import { nextDiceCount } from './dice';
+import { buttonOf, friendsReachedBy, pupilOf } from './friends';
+import { jobFor } from './jobs';
 import { isOutOfInk } from './runner';
+import { createTimer } from './timer';
 import { HOME } from './turtle';
+import { USUAL_FRAME } from './viewport';
 
-export function createDrawing({ store, runner, school }) {
+export const RAKE_MS = 500;
+
+export function createDrawing({ store, clock, runner, school, undo }) {
+  const raking = createTimer(clock);
+  let pictureCount = 0;
+
+  const isInSchool = () => pupilOf(store.getState().friends) !== null;
+
   function setDice(diceCount) {
     store.setState(({ turtle }) => ({ turtle: { ...turtle, diceCount } }));
   }
 
+  function nothingToDo(friend) {
+    const { friends } = store.getState();
+    const emptied = friendsReachedBy(friends, friend).filter((id) => !friends[id].program.length);
+    return { ...shake(friend), ...beckon(...emptied) };
+  }
+
   function obey(action) {
-    const command = { ...action, repeat: store.getState().turtle.diceCount };
-    const refusal = school.record(command);
+    const { turtle, friends } = store.getState();
+    const command = { ...action, repeat: turtle.diceCount };
+    const job = jobFor(command, friends);
+    const refusal = school.refusalOf(command) ?? (job ? undefined : nothingToDo(command.friend));
     if (refusal) return refusal;
+
+    if (isInSchool()) undo.offer('press', buttonOf(command));
+    school.record(command);
+    school.hideCertificate();
+    undo.startCountdown();
     if (command.repeat > 1) setDice(1);
-    runner.run(command);
+    runner.run(job);
   }
 
   /** Puts a picture on the canvas, in place of the one there and of any run. */
-  function lay({ segments, turtle, frame }) {
-    store.setState({
+  function replacePicture({ segments, frame, turtle, raked = null }) {
+    runner.stop({
+      pictureId: ++pictureCount,
       segments,
       segmentCount: segments.length,
-      stroke: null,
       frame,
       turtle: { ...turtle, diceCount: 1 },
+      raked,
     });
-    runner.stop();
   }
 
   return {
-    lay,
+    replacePicture,
 
     rollDice: () => setDice(nextDiceCount(store.getState().turtle.diceCount)),
 
-    steer: (kind) => (isOutOfInk(store.getState(), kind) ? shake('rake') : obey({ kind })),
-
-    call(friend) {
-      if (store.getState().friends[friend].state === 'untrained') return { [friend]: HINT };
-      return obey({ kind: 'call', friend });
+    steer(kind) {
+      // A replay does its commands one after another, so a lesson must be drawn that way too.
+      if (isInSchool()) runner.finish();
+      return isOutOfInk(store.getState(), kind) ? shake('rake') : obey({ kind });
     },
 
-    rake: () => lay({ segments: [], turtle: { ...store.getState().turtle, ...HOME }, frame: null }),
+    call(friend) {
+      if (store.getState().friends[friend].state !== 'untrained') {
+        return obey({ kind: 'call', friend });
+      }
+      return isInSchool() ? shake(friend) : hint(friend);
+    },
+
+    rake() {
+      const { pictureId, segments, segmentCount, frame, turtle } = store.getState();
+      let { raked } = store.getState();
+      if (segmentCount > 0) {
+        undo.offer('rake');
+        raked = { pictureId, segments, segmentCount, frame };
+        raking.set(RAKE_MS, () => store.setState({ raked: null }));
+      }
+      replacePicture({ segments: [], frame: USUAL_FRAME, turtle: { ...turtle, ...HOME }, raked });
+    },
   };
 }

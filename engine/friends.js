@@ -26,13 +26,35 @@ export function pupilOf(friends) {
 /** The button whose press a command records. */
 export const buttonOf = (command) => (command.kind === 'call' ? command.friend : command.kind);
 
-/** Whether running `caller` leads to `callee`, directly or through other friends. */
-export function reaches(friends, caller, callee) {
+export const isSamePress = (a, b) => buttonOf(a) === buttonOf(b) && a.repeat === b.repeat;
+
+/** The ids of `caller` and of every friend that it leads to, directly or through others. */
+export function friendsReachedBy(friends, caller) {
   const reached = new Set([caller]);
   for (const id of reached) {
     for (const command of friends[id].program) {
       if (command.kind === 'call') reached.add(command.friend);
     }
   }
-  return reached.has(callee);
+  return [...reached];
+}
+
+/** Whether some lesson of `friends` would be gone if `successors` took their places. */
+export function losesLesson(friends, successors) {
+  return FRIEND_IDS.some((id) => {
+    const [lesson, next] = [friends[id].program, successors[id].program];
+    const isKept =
+      lesson.length === next.length && lesson.every((c, at) => isSamePress(c, next[at]));
+    return lesson.length > 0 && !isKept;
+  });
+}
+
+/** `stored` friends fill the places of untrained ones. A present pupil stays the only pupil. */
+export function mergeFriends(friends, stored, date) {
+  const merged = perFriend((id) => (friends[id].state === 'untrained' ? stored[id] : friends[id]));
+  const pupil = pupilOf(friends) ?? pupilOf(merged);
+  const isSecondPupil = (id) => merged[id].state === 'inSchool' && id !== pupil;
+  return perFriend((id) =>
+    isSecondPupil(id) ? friendKnowing(id, merged[id].program, date) : merged[id],
+  );
 }

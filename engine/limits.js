@@ -5,3 +5,7 @@ export const MAX_LESSON_COMMANDS = 2_000;
 export const MAX_REPLAY_PRIMITIVES = 20_000;
 export const MAX_CALL_DEPTH = 8;
 export const MAX_PAGES = 200;
+
+// What the undo chip remembers: a full lesson with room to spare, and three full pictures.
+export const MAX_OFFERS = 2_500;
+export const MAX_OFFERED_SEGMENTS = 300_000;

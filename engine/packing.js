@@ -8,20 +8,27 @@ import { MAX_SEGMENTS } from './limits';
 import { HEADINGS, stride } from './turtle';
 
 const LETTERS = 'abcdefghijklmnopqrstuvwx';
+const COLORS = '01234567';
 const BACK_TO_CENTRE = '.';
 const STRIDES = ['big', 'small'].flatMap((stepSize) =>
   HEADINGS.map((headingDeg) => stride({ headingDeg, stepSize })),
 );
 const FIRST_LETTER_CODE = LETTERS.charCodeAt(0);
 
+/** Throws on a segment that the format cannot hold, since its page would vanish on relaunch. */
 export function packSegments(segments) {
   const marks = [];
   let last = { x2: 0, y2: 0, colorIndex: 0 };
   for (const segment of segments) {
     const { x1, y1, x2, y2, colorIndex } = segment;
-    if (x1 !== last.x2 || y1 !== last.y2) marks.push(BACK_TO_CENTRE);
-    if (colorIndex !== last.colorIndex) marks.push(colorIndex);
-    marks.push(LETTERS[STRIDES.findIndex(({ dx, dy }) => x1 + dx === x2 && y1 + dy === y2)]);
+    const joinsLast = x1 === last.x2 && y1 === last.y2;
+    const letter = LETTERS[STRIDES.findIndex(({ dx, dy }) => x1 + dx === x2 && y1 + dy === y2)];
+    if (!letter || !COLORS[colorIndex] || !(joinsLast || (x1 === 0 && y1 === 0))) {
+      throw new Error(`Cannot pack the segment ${JSON.stringify(segment)}`);
+    }
+    if (!joinsLast) marks.push(BACK_TO_CENTRE);
+    if (colorIndex !== last.colorIndex) marks.push(COLORS[colorIndex]);
+    marks.push(letter);
     last = segment;
   }
   return marks.join('');

@@ -1,67 +1,107 @@
-// Turns fingers going down and up into taps and holds, each button by itself.
+// Turns the fingers on buttons into downs, taps and holds. Each finger is timed by itself, by when
+// it really landed and lifted, which a stalled app may hear of much later.
+//
+// A touch is { id, x, y, at }. The press that a rule is given is { x, y, downAt, at }.
 
-import { FRIEND_IDS } from './friends';
 import { createTimer } from './timer';
 
 // Longer than the usual half second, because a hold can erase a lesson.
-const LONG_PRESS_MS = 700;
-const ADULT_GATE_MS = 3000;
+export const LONG_PRESS_MS = 700;
 
-/** The buttons that can be held, and for how long. All others act on touch-down. */
-export const HOLD_MS = {
-  ...Object.fromEntries([...FRIEND_IDS, 'rake', 'album'].map((button) => [button, LONG_PRESS_MS])),
-  info: ADULT_GATE_MS,
-};
+const DOUBLE_TAP_MS = 600;
+const SAME_PLACE_PT = 40;
 
-const STALL_MS = 100;
+// A timer later than this means a stall, and the finger's lift may be waiting behind it.
+const STALL_MS = 50;
 
-export function createPresses({ store, clock, onTap, onHold }) {
-  const underway = new Map();
+export function createPresses({ store, clock, ruleFor, answer }) {
+  let fingers = []; // oldest first
+  let viewChangingTap = null;
 
   function publish() {
-    store.setState({ held: Object.fromEntries([...underway.keys()].map((key) => [key, true])) });
+    const [held, holding] = [{}, {}];
+    for (const { button, hold, isAnswered } of fingers) {
+      held[button] = true;
+      if (hold && !isAnswered) holding[button] ??= hold;
+    }
+    store.setState({ held, holding });
   }
 
-  // If the app stalled, the finger may have lifted long ago with its event still on the way.
-  // Giving that event a moment keeps a tap from erasing a lesson.
-  function awaitHold(button, press, delayMs) {
+  function dismiss(finger) {
+    finger.isAnswered = true;
+    finger.timer.cancel();
+  }
+
+  function remove(gone) {
+    gone.forEach(dismiss);
+    fingers = fingers.filter((finger) => !gone.includes(finger));
+    publish();
+  }
+
+  const fingersOn = (button) => fingers.filter((finger) => finger.button === button);
+  const find = (button, touch) => fingersOn(button).find(({ id }) => id === touch.id);
+  const pressOf = ({ x, y, downAt }, at) => ({ x, y, downAt, at });
+
+  // Two fingers held on a friend are one hold. Two holds would end the school that they began.
+  function completeHold(finger, at) {
+    fingersOn(finger.button).forEach(dismiss);
+    publish();
+    answer('hold', finger.button, pressOf(finger, at));
+  }
+
+  function awaitHold(finger, delayMs) {
     const dueAt = clock.now() + delayMs;
-    press.timer.set(delayMs, () => {
-      if (clock.now() - dueAt > STALL_MS && delayMs > STALL_MS) {
-        return awaitHold(button, press, STALL_MS);
-      }
-      press.answered = true;
-      onHold(button);
-    });
+    finger.timer.set(delayMs, () =>
+      clock.now() - dueAt > STALL_MS ? awaitHold(finger, STALL_MS) : completeHold(finger, dueAt),
+    );
   }
 
-  function cancel(button) {
-    underway.get(button)?.timer.cancel();
-    if (underway.delete(button)) publish();
+  function isSecondTap(button, { x, y, at }) {
+    const first = viewChangingTap;
+    if (!first || at >= first.at + DOUBLE_TAP_MS) return false;
+    return button === first.button || Math.hypot(x - first.x, y - first.y) <= SAME_PLACE_PT;
   }
 
   return {
-    /** The press ends with no effect. */
-    cancel,
-    cancelAll: () => [...underway.keys()].forEach(cancel),
-
-    /** A finger lands on the button. */
-    down(button) {
-      const canHold = button in HOLD_MS;
-      if (!underway.has(button)) {
-        const press = { since: clock.now(), answered: !canHold, timer: createTimer(clock) };
-        underway.set(button, press);
-        publish();
-        if (canHold) awaitHold(button, press, HOLD_MS[button]);
+    down(button, touch) {
+      // A held key repeats under one id.
+      if (find(button, touch)) return;
+      const { id, x, y, at } = touch;
+      const finger = { button, id, x, y, downAt: at, timer: createTimer(clock) };
+      const rule = ruleFor(button);
+      const isIgnored = isSecondTap(button, touch);
+      finger.isAnswered = isIgnored || !rule?.tap;
+      if (rule?.hold && !isIgnored) {
+        finger.hold = { from: at, ms: rule.holdMs ?? LONG_PRESS_MS };
+        awaitHold(finger, Math.max(at + finger.hold.ms - clock.now(), STALL_MS));
       }
-      if (!canHold) onTap(button);
+      fingers.push(finger);
+      publish();
+      if (!isIgnored && !rule?.tap) answer('down', button, pressOf(finger, at));
     },
 
-    /** The last finger leaves the button. */
-    up(button) {
-      const press = underway.get(button);
-      cancel(button);
-      if (press && !press.answered) onTap(button, clock.now() - press.since);
+    up(button, touch) {
+      const finger = find(button, touch);
+      if (!finger) return;
+      const { isAnswered, hold, downAt } = finger;
+      remove([finger]);
+      if (isAnswered) return;
+      if (hold && touch.at - downAt >= hold.ms) completeHold(finger, touch.at);
+      else answer('tap', button, pressOf(finger, touch.at));
+    },
+
+    /** The presses on a button end with no effect. */
+    cancel: (button) => remove(fingersOn(button)),
+
+    /** The fingers that are down do nothing more, though they still show. */
+    dismissAll() {
+      fingers.forEach(dismiss);
+      publish();
+    },
+
+    /** A tap has changed the view. If it was half of a double tap, the other half does nothing. */
+    ignoreSecondTap(button, press) {
+      viewChangingTap = { button, ...press };
     },
   };
 }

@@ -2,12 +2,13 @@
 // back; a turtle button's goes to the front, so it lands in the middle of whatever is being drawn.
 
 import { shake, withCues } from './cues';
-import { buttonOf } from './friends';
+import { advanceJob, commandAt } from './jobs';
 import { MAX_SEGMENTS } from './limits';
-import { movesOf } from './moves';
+import { createReplay } from './replay';
 import { pacedSignals, spotlightOn } from './spotlight';
 import { createTimer } from './timer';
 import { perform } from './turtle';
+import { frameWith, viewportOf } from './viewport';
 
 export const TICK_MS = 60;
 
@@ -16,51 +17,66 @@ export const isOutOfInk = ({ segments }, kind) =>
 
 export function createRunner({ store, clock }) {
   const ticker = createTimer(clock);
+  const replay = createReplay({ store, clock });
   let jobs = [];
   let dueAt = 0;
   let signals = pacedSignals();
 
-  function jobFor(command) {
-    const moves = movesOf(command, store.getState().friends);
-    return { button: buttonOf(command), moves, trail: null };
-  }
-
   function nextPrimitive() {
     for (; jobs.length > 0; jobs.shift()) {
-      const move = jobs[0].moves.next().value;
-      if (move) {
-        jobs[0].trail = move.trail;
-        return move.kind;
-      }
+      const job = advanceJob(jobs[0]);
+      if (job) return commandAt((jobs[0] = job).place).kind;
     }
     return null;
   }
 
-  /** Performs the next primitive, if there is one, and says whether the run goes on. */
-  function advance() {
+  /** Performs up to `count` primitives as one change, and ends the run if it comes to its end. */
+  function advance(count) {
     const state = store.getState();
-    const kind = nextPrimitive();
-    if (kind === null || isOutOfInk(state, kind)) {
-      stop();
-      if (kind !== null) store.setState({ cues: withCues(state.cues, shake('rake')) });
-      return false;
+    const { segments, cues } = state;
+    const viewport = viewportOf(state.canvasSize, state.frame);
+    let { turtle, frame, stroke } = state;
+    let kind;
+
+    for (let done = 0; done < count; done++) {
+      kind = nextPrimitive();
+      if (kind === null || isOutOfInk(state, kind)) {
+        const outOfInk = kind && { cues: withCues(cues, shake('rake')) };
+        return end({ turtle, frame, segmentCount: segments.length, ...outOfInk });
+      }
+      const move = perform(turtle, kind);
+      turtle = move.turtle;
+      if (move.segment) {
+        stroke = move.segment;
+        segments.push(stroke);
+        frame = frameWith(frame, stroke, viewport);
+      }
     }
-    const { turtle, segment } = perform(state.turtle, kind);
-    if (segment) state.segments.push(segment);
     store.setState({
       turtle,
-      stroke: segment,
-      segmentCount: state.segments.length,
+      frame,
+      segmentCount: segments.length,
+      stroke,
       busy: true,
-      ...signals({ jobs, turtle, kind, cues: state.cues }),
+      ...signals({ jobs, turtle, kind, cues }),
     });
-    return true;
+    replay.follow(jobs);
+  }
+
+  function end(changes) {
+    jobs = [];
+    signals = pacedSignals();
+    ticker.cancel();
+    const { turtle } = { ...store.getState(), ...changes };
+    store.setState({ ...changes, busy: false, stroke: null, spotlight: spotlightOn(jobs, turtle) });
+    replay.follow(jobs);
   }
 
   // Ticks aim at a fixed beat, so late timers add up to no drift. After a stall the beat moves
   // on instead of catching up.
   function tick() {
-    if (!advance()) return;
+    advance(1);
+    if (jobs.length === 0) return;
     dueAt = Math.max(dueAt + TICK_MS, clock.now() + TICK_MS / 2);
     ticker.set(dueAt - clock.now(), tick);
   }
@@ -71,19 +87,7 @@ export function createRunner({ store, clock }) {
     ticker.set(TICK_MS, tick);
   }
 
-  function stop() {
-    jobs = [];
-    signals = pacedSignals();
-    ticker.cancel();
-    store.setState(({ turtle }) => ({
-      busy: false,
-      stroke: null,
-      spotlight: spotlightOn(jobs, turtle),
-    }));
-  }
-
   return {
-    stop,
     resume: keepTicking,
 
     pause() {
@@ -91,13 +95,28 @@ export function createRunner({ store, clock }) {
       store.setState({ stroke: null });
     },
 
-    run(command) {
+    /** Drops the run, and makes `changes` to the state in the same breath. */
+    stop(changes) {
+      replay.hide();
+      end(changes);
+    },
+
+    /** The jobs as they stand, to be finished some other time. */
+    unfinished: () => [...jobs],
+
+    /** Completes the run, or some `unfinished` jobs in its place, in an instant. */
+    finish(unfinished = jobs) {
+      jobs = [...unfinished];
+      advance(Infinity);
+    },
+
+    run(job) {
       const wasIdle = jobs.length === 0;
-      if (command.kind === 'call' && !wasIdle) {
-        jobs.push(jobFor(command));
+      if (job.command.kind === 'call' && !wasIdle) {
+        jobs.push(job);
       } else {
-        jobs.unshift(jobFor(command));
-        advance();
+        jobs.unshift(job);
+        advance(1);
       }
       keepTicking();
       // A press shows at once, but fast presses must not set the friends' lights flickering.

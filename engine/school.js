@@ -1,84 +1,84 @@
 // School: one friend at a time records the presses made, and leaves with a certificate.
 
-import { BECKON, shake } from './cues';
-import { friendKnowing, pupilOf, reaches, UNTRAINED_FRIENDS, perFriend } from './friends';
+import { beckon, HOP, shake } from './cues';
+import { friendKnowing, friendsReachedBy, losesLesson, mergeFriends, pupilOf } from './friends';
 import { MAX_LESSON_COMMANDS } from './limits';
 import { createTimer } from './timer';
 
 export const CERTIFICATE_MS = 2400;
 
-export function createSchool({ store, clock, newId, runner }) {
+export function createSchool({ store, clock, newId, runner, undo }) {
   const ceremony = createTimer(clock);
+
+  function pupil() {
+    const { friends } = store.getState();
+    return friends[pupilOf(friends)];
+  }
 
   function update(friend) {
     store.setState(({ friends }) => ({ friends: { ...friends, [friend.id]: friend } }));
   }
 
-  function putCertificateAway() {
+  function hideCertificate() {
+    if (!ceremony.isSet()) return;
     ceremony.cancel();
     store.setState({ certificate: null });
   }
 
   function enter(id) {
     runner.stop();
-    putCertificateAway();
+    hideCertificate();
+    undo.offer('school', id);
     update({ id, program: [], state: 'inSchool', trainedAt: null });
   }
 
   function leave({ id, program }) {
-    const friend = friendKnowing(id, program, clock.date());
-    update(friend);
-    if (friend.state !== 'trained') return;
-    store.setState({ certificate: friend });
-    ceremony.set(CERTIFICATE_MS, putCertificateAway);
+    update(friendKnowing(id, program, clock.date()));
+    if (program.length === 0) return undo.leaveSchoolEmpty();
+    undo.endOffers();
+    store.setState({ certificate: id });
+    ceremony.set(CERTIFICATE_MS, () => store.setState({ certificate: null }));
+    return { [id]: HOP };
   }
 
   return {
+    hideCertificate,
+
     /** A long press on a friend. */
     toggle(id) {
-      const { friends } = store.getState();
-      const pupil = pupilOf(friends);
-      if (pupil === null) return enter(id);
-      return pupil === id ? leave(friends[id]) : shake(id);
+      if (!pupil()) return enter(id);
+      return pupil().id === id ? leave(pupil()) : shake(id);
     },
 
-    /** Adds a press to the lesson in progress, if there is one, or refuses it. */
-    record(command) {
-      const { friends } = store.getState();
-      const pupil = friends[pupilOf(friends)];
-      if (!pupil) return;
-      if (command.friend === pupil.id) return shake(pupil.id);
-      if (command.kind === 'call' && reaches(friends, command.friend, pupil.id)) {
-        return { ...shake(command.friend), [pupil.id]: BECKON };
+    /** The cues that say why the lesson in progress cannot take a command, if it cannot. */
+    refusalOf({ friend }) {
+      if (!pupil()) return;
+      const { id, program } = pupil();
+      if (friend && friendsReachedBy(store.getState().friends, friend).includes(id)) {
+        return { ...beckon(id), ...shake(friend) };
       }
-      if (pupil.program.length >= MAX_LESSON_COMMANDS) return shake(pupil.id);
-      update({ ...pupil, program: [...pupil.program, { id: newId(), ...command }] });
+      if (program.length >= MAX_LESSON_COMMANDS) return shake(id);
     },
 
-    /** Replaces all five friends with what an album page's certificates say. */
-    restore({ certificates, createdAt }) {
-      putCertificateAway();
-      store.setState({
-        friends: perFriend((id) => friendKnowing(id, certificates[id], createdAt)),
-      });
+    /** Adds a command to the lesson in progress, if there is one. */
+    record(command) {
+      if (pupil())
+        update({ ...pupil(), program: [...pupil().program, { id: newId(), ...command }] });
     },
 
     /**
-     * Takes in stored friends. After a failed read they arrive late: a friend taught meanwhile
-     * then keeps its new lesson, and school keeps its present pupil.
+     * Takes in stored friends. After a failed read they arrive late. A friend taught meanwhile
+     * then keeps its new lesson, and the undo chip offers the stored one.
      */
     receive(stored) {
-      const { friends } = store.getState();
-      const merged = perFriend((id) =>
-        friends[id] === UNTRAINED_FRIENDS[id] ? stored[id] : friends[id],
-      );
-      const pupil = pupilOf(friends) ?? pupilOf(merged);
-      const isSecondPupil = (id) => merged[id].state === 'inSchool' && id !== pupil;
-      store.setState({
-        friends: perFriend((id) =>
-          isSecondPupil(id) ? friendKnowing(id, merged[id].program, clock.date()) : merged[id],
-        ),
-      });
+      const withStored = (friends) => mergeFriends(friends, stored, clock.date());
+      const friends = withStored(store.getState().friends);
+      undo.amendFriends(withStored);
+      if (losesLesson(stored, friends) && !pupil()) {
+        store.setState({ friends: stored });
+        undo.offer('load');
+      }
+      store.setState({ friends });
     },
   };
 }

@@ -2,10 +2,11 @@
 // the buttons follow it at a pace that stays under three flashes a second.
 
 import { PULSE, withCues } from './cues';
-import { isFriend } from './friends';
+import { buttonOf, isFriend } from './friends';
+import { commandAt, trailOf } from './jobs';
 
-const TICKS_BETWEEN_LOOKS = 4;
-const TICKS_BETWEEN_PULSES = 7;
+const TICKS_BETWEEN_SPOTLIGHTS = 4;
+const TICKS_BETWEEN_PULSES = 12;
 
 /**
  * `roles` tells the friend at work from those that called it, `loops` holds the passes of each
@@ -13,17 +14,20 @@ const TICKS_BETWEEN_PULSES = 7;
  */
 export function spotlightOn(jobs, { colorIndex, stepSize }) {
   const spotlight = { colorIndex, stepSize, roles: {}, loops: {}, waiting: {} };
-  for (const { button, trail } of jobs) {
-    if (!trail) {
-      spotlight.waiting[button] = (spotlight.waiting[button] ?? 0) + 1;
-      continue;
+  for (const job of jobs) {
+    if (!job.place) {
+      const { friend } = job.command;
+      spotlight.waiting[friend] = (spotlight.waiting[friend] ?? 0) + 1;
     }
-    trail.forEach((link, depth) => {
-      if (link.passes > 1) spotlight.loops[link.button] ??= link;
-      if (isFriend(link.button)) {
-        spotlight.roles[link.button] = depth === trail.length - 2 ? 'working' : 'calling';
+    for (const place of trailOf(job.place)) {
+      const command = commandAt(place);
+      const button = buttonOf(command);
+      if (command.repeat > 1) {
+        spotlight.loops[button] ??= { passes: command.repeat, passesLeft: place.passesLeft };
       }
-    });
+      if (isFriend(button))
+        spotlight.roles[button] = place === job.place.caller ? 'working' : 'calling';
+    }
   }
   return spotlight;
 }
@@ -31,16 +35,11 @@ export function spotlightOn(jobs, { colorIndex, stepSize }) {
 /** Returns a function that gives the changes to `spotlight` and `cues` that one tick may make. */
 export function pacedSignals() {
   let tick = 0;
-  let lookedAt = 0;
   const pulsedAt = {};
 
   return ({ jobs, turtle, kind, cues }) => {
     const changes = {};
-    tick++;
-    if (tick - lookedAt >= TICKS_BETWEEN_LOOKS) {
-      lookedAt = tick;
-      changes.spotlight = spotlightOn(jobs, turtle);
-    }
+    if (++tick % TICKS_BETWEEN_SPOTLIGHTS === 0) changes.spotlight = spotlightOn(jobs, turtle);
     if (tick - (pulsedAt[kind] ?? -Infinity) >= TICKS_BETWEEN_PULSES) {
       pulsedAt[kind] = tick;
       changes.cues = withCues(cues, { [kind]: PULSE });

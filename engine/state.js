@@ -6,35 +6,48 @@ import { createStore } from 'zustand/vanilla';
 import { UNTRAINED_FRIENDS } from './friends';
 import { spotlightOn } from './spotlight';
 import { FRESH_TURTLE } from './turtle';
+import { USUAL_FRAME } from './viewport';
 
-const freshState = () => ({
+const freshState = (canvasSize) => ({
+  canvasSize, // in points
   turtle: FRESH_TURTLE,
-  // Appended to in place, so a step costs the same on any picture. Watch `segmentCount` for
-  // growth; the array itself is replaced only with the whole picture.
-  segments: [],
+
+  pictureId: 0, // changes when the whole picture is replaced
+  segments: [], // changed in place, so a step costs the same on any picture: watch `segmentCount`
   segmentCount: 0,
-  stroke: null, // the newest segment, during the tick in which it is drawn
-  paper: { width: 480, height: 480 }, // the canvas, in points
-  frame: null, // the units that a restored page needs in view
+  frame: USUAL_FRAME,
+  stroke: null, // the newest segment, until the run draws another, pauses or ends
+  raked: null, // a picture's id, segments, count and frame, while Rake sweeps it away
+
   busy: false,
   spotlight: spotlightOn([], FRESH_TURTLE),
+  replay: null, // { friend, command }
 
   friends: UNTRAINED_FRIENDS,
-  certificate: null, // the friend that is showing off its certificate
+  certificate: null, // the id of the friend that is showing off its certificate
+
+  offers: [], // oldest first
+  offersMsLeft: null, // null while the chip waits; else the time left when it last stopped or started
 
   pages: [], // oldest first
   unreadPageCount: 0, // stored pages that are still being read
-  shownPageId: null,
+  shownPageId: null, // the newest page's, except while the album is being browsed
+  turning: null, // see paging.js
   flashing: false,
-  deletion: null,
+  deletion: null, // { phase, page, wasShown }
 
   view: 'drawing', // or 'album' or 'reference'
   foreground: true,
-  held: {},
+  held: {}, // the buttons that have a finger on them
+  holding: {}, // those whose hold is on its way, each as { from, ms }
   cues: {},
+  pressCount: 0,
 
   loaded: false,
-  saveFailed: false,
+  storageFailed: false,
 });
 
-export const createToyStore = () => createStore(subscribeWithSelector(freshState));
+export const createToyStore = (canvasSize) =>
+  createStore(subscribeWithSelector(() => freshState(canvasSize)));
+
+export const isCanvasInSight = ({ view, foreground }) => view === 'drawing' && foreground;

@@ -1,131 +1,102 @@
-// The whole toy: assembles the parts, and says what each button does in each view.
+// The whole toy: assembles the parts, and answers each press by the table in rules.js.
 // `clock` is { now, date, after } and `newId` makes ids. See services/ for the real ones.
 
-import { createAlbum, isAsleep } from './album';
-import { HINT, shake, withCues } from './cues';
+import { createAlbum } from './album';
+import { shake, withCues } from './cues';
 import { createDeletion } from './deletion';
 import { createDrawing } from './drawing';
-import { isFriend } from './friends';
+import { createPageTouches } from './pageTouches';
+import { createPaging } from './paging';
 import { createPresses } from './presses';
+import { createRules } from './rules';
 import { createRunner } from './runner';
 import { createSchool } from './school';
-import { createToyStore } from './state';
-import { PRIMITIVES } from './turtle';
+import { createToyStore, isCanvasInSight } from './state';
+import { createUndo } from './undo';
 
-// In album view, a Rake press this long was meant as a delete, so it must not clear the drawing.
-const ABANDONED_DELETE_MS = 350;
-
-export function createToy({ clock, newId }) {
-  const store = createToyStore();
+export function createToy({ clock, newId, canvasSize }) {
+  const store = createToyStore(canvasSize);
   const runner = createRunner({ store, clock });
-  const school = createSchool({ store, clock, newId, runner });
-  const drawing = createDrawing({ store, runner, school });
-  const album = createAlbum({ store, clock, newId, drawing, school });
-  const deletion = createDeletion({ store, clock, album, onTimeout: spoilRakePress });
-  const presses = createPresses({ store, clock, onTap: tap, onHold: hold });
+  const undo = createUndo({ store, clock, runner });
+  const school = createSchool({ store, clock, newId, runner, undo });
+  const drawing = createDrawing({ store, clock, runner, school, undo });
+  const album = createAlbum({ store, clock, newId, drawing, school, undo });
+  const deletion = createDeletion({ store, clock, album });
+  const paging = createPaging({ store, clock });
+  const rules = createRules({ store, drawing, school, undo, album, deletion, showView });
+  const presses = createPresses({ store, clock, ruleFor, answer });
+  const onPageTap = (press) => answer('tap', 'page', press);
+  const pageTouches = createPageTouches({ store, paging, onTap: onPageTap });
 
-  const rules = {
-    drawing: {
-      tap(button, heldMs) {
-        if (PRIMITIVES.includes(button)) return drawing.steer(button);
-        if (isFriend(button)) return drawing.call(button);
-        if (button === 'dice') return drawing.rollDice();
-        if (button === 'rake') return drawing.rake();
-        if (button === 'album') return album.save(clock.now() - heldMs);
-        if (button === 'info') return { info: HINT };
-      },
-      hold(button) {
-        if (isFriend(button)) return school.toggle(button);
-        if (button === 'rake') return shake('rake');
-        if (button === 'info') return shift({ view: 'reference' });
-        if (button === 'album') {
-          album.showNewest();
-          shift({ view: 'album' });
-        }
-      },
-    },
-    album: {
-      tap(button, heldMs) {
-        if (button === 'undo') return deletion.undo();
-        if (button === 'album') return backToDrawing();
-        if (heldMs >= ABANDONED_DELETE_MS) return;
-        drawing.rake();
-        backToDrawing();
-      },
-      hold: (button) => (button === 'rake' ? deletion.begin() : backToDrawing()),
-    },
-    reference: {
-      tap: (button) => (button === 'back' ? backToDrawing() : undefined),
-      hold: () => {},
-    },
-  };
-
-  function answer(gesture, button, heldMs) {
-    const state = store.getState();
-    if (!state.foreground) return;
-    const mustWait = !state.loaded && (isFriend(button) || button === 'album');
-    if (mustWait || isAsleep(state, button)) return cue(shake(button));
-    return cue(rules[state.view][gesture](button, heldMs));
+  function ruleFor(button) {
+    return rules[store.getState().view][button];
   }
 
-  function cue(refusal) {
-    if (refusal) store.setState(({ cues }) => ({ cues: withCues(cues, refusal) }));
-    return refusal;
+  function answer(gesture, button, press = { downAt: clock.now(), at: clock.now() }) {
+    const { view, foreground, loaded } = store.getState();
+    if (!foreground) return;
+    const rule = ruleFor(button);
+    const isRefused = !rule?.[gesture] || (rule.needsStorage && !loaded);
+    const cues = isRefused ? shake(button) : rule[gesture](press);
+    if (gesture !== 'hold' && store.getState().view !== view)
+      presses.ignoreSecondTap(button, press);
+    store.setState((state) => ({
+      pressCount: state.pressCount + 1,
+      cues: withCues(state.cues, cues ?? {}),
+    }));
+    return cues;
   }
 
-  function tap(button, heldMs = 0) {
-    return answer('tap', button, heldMs);
+  function settlePages() {
+    pageTouches.cancel();
+    paging.rest();
   }
 
-  function hold(button) {
-    return answer('hold', button);
-  }
-
-  // A hold begun while one page was going must not take the next one with it.
-  function spoilRakePress() {
-    if (!store.getState().held.rake) return;
-    presses.cancel('rake');
-    cue(shake('rake'));
-  }
-
-  /** Changes the view or the foreground. No press or deletion outlives the scene it began in. */
-  function shift(scene) {
+  /** Changes the view or the foreground. No press, swipe or deletion outlives either. */
+  function changeScene(changes) {
     deletion.dismiss();
-    presses.cancelAll();
-    store.setState(scene);
-    const { view, foreground } = store.getState();
-    if (view === 'drawing' && foreground) runner.resume();
-    else runner.pause();
+    presses.dismissAll();
+    settlePages();
+    store.setState(changes);
+    if (store.getState().view !== 'album') album.showNewest();
+    const isInSight = isCanvasInSight(store.getState());
+    for (const part of [runner, undo]) {
+      if (isInSight) part.resume();
+      else part.pause();
+    }
   }
 
-  function backToDrawing() {
-    shift({ view: 'drawing' });
+  function showView(view) {
+    changeScene({ view });
   }
 
   return {
     store,
+    clock,
 
-    // Fingers, and whole presses. A whole press returns its refusal, if it is refused.
+    // Fingers on buttons, and on the album's pages.
     down: presses.down,
     up: presses.up,
     cancel: presses.cancel,
-    tap,
-    hold,
+    pageTouches,
 
-    showPage: album.show,
-    restorePage(pageId) {
-      if (store.getState().view === 'album' && album.restore(pageId)) backToDrawing();
-    },
+    // Whole presses, as a screen reader makes them. Each returns its cues.
+    tap: (button) => answer(ruleFor(button)?.down ? 'down' : 'tap', button),
+    hold: (button) => answer('hold', button),
+    turnPage: paging.turn,
 
     // News from the device.
-    backToDrawing,
-    setForeground: (foreground) => shift({ foreground }),
-    setPaper: (paper) => store.setState({ paper }),
+    backToDrawing: () => showView('drawing'),
+    setForeground: (foreground) => changeScene({ foreground }),
+    setCanvasSize(size) {
+      settlePages();
+      store.setState({ canvasSize: size });
+    },
 
     // News from storage.
     receiveFriends: school.receive,
     receivePages: album.receive,
-    open: (unreadPageCount) => store.setState({ loaded: true, unreadPageCount }),
-    setSaveFailed: (saveFailed) => store.setState({ saveFailed }),
+    markLoaded: (unreadPageCount) => store.setState({ loaded: true, unreadPageCount }),
+    setStorageFailed: (storageFailed) => store.setState({ storageFailed }),
   };
 }

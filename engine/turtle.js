@@ -1,7 +1,7 @@
 // The turtle and its six primitives. Positions are in units from the canvas centre, y down.
 // Heading 0 is up, and headings grow clockwise.
 
-const TURN_DEG = 30;
+export const TURN_DEG = 30;
 export const STEP_LENGTHS = { big: 40, small: 10 };
 export const COLOR_COUNT = 8;
 
@@ -24,26 +24,26 @@ export function stride({ headingDeg, stepSize }) {
   return { dx: length * sine(headingDeg), dy: length * sine(turned(headingDeg, -90)) };
 }
 
+// Each changes a copy of the turtle. A run may be completed in one go, so they are kept cheap.
 const EFFECTS = {
-  step: (turtle) => {
+  step(turtle) {
     const { dx, dy } = stride(turtle);
-    return { x: turtle.x + dx, y: turtle.y + dy };
+    turtle.x += dx;
+    turtle.y += dy;
   },
-  left: ({ headingDeg }) => ({ headingDeg: turned(headingDeg, -TURN_DEG) }),
-  right: ({ headingDeg }) => ({ headingDeg: turned(headingDeg, TURN_DEG) }),
-  color: ({ colorIndex }) => ({ colorIndex: (colorIndex + 1) % COLOR_COUNT }),
-  size: ({ stepSize }) => ({ stepSize: stepSize === 'big' ? 'small' : 'big' }),
-  center: () => HOME,
+  left: (turtle) => (turtle.headingDeg = turned(turtle.headingDeg, -TURN_DEG)),
+  right: (turtle) => (turtle.headingDeg = turned(turtle.headingDeg, TURN_DEG)),
+  color: (turtle) => (turtle.colorIndex = (turtle.colorIndex + 1) % COLOR_COUNT),
+  size: (turtle) => (turtle.stepSize = turtle.stepSize === 'big' ? 'small' : 'big'),
+  center: (turtle) => Object.assign(turtle, HOME),
 };
 
 export const PRIMITIVES = Object.keys(EFFECTS);
 
 /** The turtle after one primitive, and the segment it drew, if any. */
-export function perform(before, kind) {
-  const turtle = { ...before, ...EFFECTS[kind](before) };
-  const segment =
-    kind === 'step'
-      ? { x1: before.x, y1: before.y, x2: turtle.x, y2: turtle.y, colorIndex: turtle.colorIndex }
-      : null;
+export function perform({ x, y, headingDeg, colorIndex, stepSize, diceCount }, kind) {
+  const turtle = { x, y, headingDeg, colorIndex, stepSize, diceCount };
+  EFFECTS[kind](turtle);
+  const segment = kind === 'step' ? { x1: x, y1: y, x2: turtle.x, y2: turtle.y, colorIndex } : null;
   return { turtle, segment };
 }

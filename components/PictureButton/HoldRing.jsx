@@ -1,39 +1,39 @@
-// The ring that fills while a button is held, and flickers to hint that holding is the way.
+// The ring that fills while a button is held, and rises and falls to hint that holding is the way.
 
-import { View } from 'react-native';
-import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { useState } from 'react';
 
-import { useLook } from '../../context/LookContext';
-import { useToyChange } from '../../context/ToyContext';
-import { isAsleep } from '../../engine/album';
+import { useCue, useToy, useToyState } from '../../context/ToyContext';
 import { HINT } from '../../engine/cues';
-import { HOLD_MS } from '../../engine/presses';
-import { hump, steadily, useProgress } from '../motion';
 import { Ring } from '../Ring';
-import { common } from '../shapes';
 
-const HINT_MS = 900;
+export const HINT_MS = 1300;
+const HINT_FILLS = [0, 0.5, 1, 1, 0];
+
+/** It may take over from an earlier finger's ring, and so begin part full. */
+function Filling({ hold, ...ring }) {
+  const { clock } = useToy();
+  const [heldMs] = useState(() => Math.min(clock.now() - hold.from, hold.ms));
+  return <Ring {...ring} fills={[heldMs / hold.ms, 1]} ms={hold.ms - heldMs} />;
+}
 
 export function HoldRing({ button, size, color }) {
-  const { reducedMotion } = useLook();
-  const held = useSharedValue(0);
-  const [hint, playHint] = useProgress(HINT_MS);
-  const fill = useDerivedValue(() =>
-    Math.max(held.get(), 0.6 * hump(hint.get(), reducedMotion ? 1 : 2)),
-  );
-
-  useToyChange(
-    (state) => Boolean(state.held[button]) && !isAsleep(state, button),
-    (isHeld) => held.set(isHeld ? steadily(1, HOLD_MS[button]) : 0),
-  );
-  useToyChange(
-    ({ cues }) => cues[button],
-    ({ kind }) => kind === HINT && playHint(),
-  );
-
+  const hold = useToyState(({ holding }) => holding[button]);
+  const hint = useCue(button, HINT);
+  const ring = { size, color };
   return (
-    <View style={common.overlay}>
-      <Ring testID={`ring-${button}`} fill={fill} size={size} color={color} />
-    </View>
+    <>
+      {hint && (
+        <Ring
+          key={hint.count}
+          testID={`hint-${button}`}
+          {...ring}
+          fills={HINT_FILLS}
+          ms={HINT_MS}
+        />
+      )}
+      {hold && (
+        <Filling key={`from ${hold.from}`} testID={`ring-${button}`} {...ring} hold={hold} />
+      )}
+    </>
   );
 }

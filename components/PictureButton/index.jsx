@@ -1,72 +1,92 @@
 // The one round button. It sends its presses to the engine and plays the engine's answers.
 
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { useLook, useLookStyles } from '../../context/LookContext';
-import { useToy } from '../../context/ToyContext';
-import { HOLD_MS } from '../../engine/presses';
+import { useCue, useToy } from '../../context/ToyContext';
+import { SHAKE } from '../../engine/cues';
 import { Glyph } from '../art/Glyph';
 import { assistiveProps } from '../assistive';
 import { labelOf } from '../labels';
+import { fades, repeatable, transforms } from '../motion';
 import { common, disc, square } from '../shapes';
+import { useFingers } from '../useFingers';
+import { Face } from './Face';
+import { Halo } from './Halo';
 import { HoldRing } from './HoldRing';
-import { useButtonMotion } from './useButtonMotion';
-import { useFingers } from './useFingers';
+
+const shaking = repeatable(
+  transforms('translateX', '0%', '13%', '-13%', '13%', '-13%', '13%', '-13%', '0%'),
+  480,
+);
+const showingSign = repeatable(fades(0, 1, 1, 1, 1, 0), 900);
 
 // In a browser the gesture hears these keys as a finger, so they must not click as well.
 function keepKeyFromClicking(event) {
   if (event.key === 'Enter' || event.key === ' ') event.preventDefault();
 }
 
+/** A finger may wobble by the button's size before its press is dropped. */
+function useButtonFingers(button, size) {
+  const toy = useToy();
+  const listener = useMemo(
+    () => ({
+      down: (touch) => toy.down(button, touch),
+      up: (touch) => toy.up(button, touch),
+      cancel: () => toy.cancel(button),
+    }),
+    [toy, button],
+  );
+  return useFingers(button, listener, size);
+}
+
 /**
- * `detail` follows the button's name in its label. `tone` is a style for the disc. `children` are
- * the picture and `marks` lie over its rings. A `covered` button is out of the keyboard's reach.
+ * `detail` follows the button's name in its label. `tone` is a style for the disc. A button that
+ * can be held has a `ringColor`. `children` are the picture, and `marks` lie over its rings. A
+ * `covered` button is out of the keyboard's reach.
  */
 export function PictureButton(props) {
-  const { id, size, style, detail, tone, ringColor, covered, marks, children } = props;
+  const { id, label = labelOf(id), detail, size, style, tone, ringColor, covered } = props;
   const toy = useToy();
   const { colors, reducedMotion } = useLook();
   const styles = useLookStyles(stylesFor);
-  const gesture = useFingers(id, size);
-  const motion = useButtonMotion(id, size);
-  const canHold = id in HOLD_MS;
+  const gesture = useButtonFingers(id, size);
+  const refusal = useCue(id, SHAKE);
   const actions = {
     activate: () => toy.tap(id),
-    ...(canHold && { longpress: () => toy.hold(id) }),
+    ...(ringColor && { longpress: () => toy.hold(id) }),
   };
 
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View
         testID={id}
-        aria-label={detail ? `${labelOf(id)}, ${detail}` : labelOf(id)}
+        aria-label={detail ? `${label}, ${detail}` : label}
         {...assistiveProps(actions)}
         tabIndex={covered ? -1 : 0}
         onKeyDown={keepKeyFromClicking}
-        style={[square(size), common.ownLayer, style, motion.body]}
+        style={[square(size), style, refusal && !reducedMotion && shaking(refusal.count)]}
       >
-        <Animated.View testID={`face-${id}`} style={[common.overlay, common.centred, motion.face]}>
+        <Face button={id}>
           <View style={[common.overlay, disc(size), styles.disc, tone]} />
+          <Halo button={id} size={size} />
+          {ringColor && <HoldRing button={id} size={size} color={ringColor} />}
+          <View>{props.children}</View>
+          {props.marks}
+        </Face>
+        {refusal && reducedMotion && (
           <Animated.View
-            testID={`halo-${id}`}
+            testID={`refusal-${id}`}
             style={[
               common.overlay,
               disc(size),
-              styles.halo,
-              { borderWidth: size * 0.1 },
-              motion.halo,
+              common.centred,
+              styles.sign,
+              showingSign(refusal.count),
             ]}
-          />
-          {canHold && <HoldRing button={id} size={size} color={ringColor ?? colors.green} />}
-          <View>{children}</View>
-          {marks}
-        </Animated.View>
-        {reducedMotion && (
-          <Animated.View
-            testID={`refusal-${id}`}
-            style={[common.overlay, disc(size), common.centred, styles.refusal, motion.refusal]}
           >
             <Glyph name="cancel" size={size} color={colors.red} />
           </Animated.View>
@@ -83,6 +103,5 @@ const stylesFor = (colors) =>
       borderWidth: StyleSheet.hairlineWidth,
       borderColor: colors.hairline,
     },
-    refusal: { backgroundColor: colors.paperWash },
-    halo: { borderColor: colors.blue },
+    sign: { backgroundColor: colors.paperWash, opacity: 0 },
   });

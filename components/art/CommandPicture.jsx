@@ -1,4 +1,4 @@
-// One command of a lesson: the button or friend pressed, with a small dice face if it repeats.
+// One command of a lesson: the button or friend pressed, with its dice beside it if it repeats.
 
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,45 +11,60 @@ import { ControlPicture } from './ControlPicture';
 import { DiceFace } from './DiceFace';
 import { Emoji } from './Emoji';
 
-/** The width that a command takes in a row, in picture sizes. */
-export const COMMAND_PITCH = 1.28;
+/** A command's width, in tile sizes. Several dice need more room than one. */
+export const commandWidthOf = ({ repeat }) => (repeat === 1 ? 1 : repeat <= 6 ? 1.7 : 2.1);
 
-export const CommandPicture = memo(function CommandPicture({ command, size, testID }) {
+/** The picture of the button that a command presses, to fill a disc of `size`. */
+export function PressPicture({ command: { kind, friend }, size }) {
   const { colors } = useLook();
+  if (kind === 'call') return <Emoji name={friend} size={size * 0.76} />;
+  return <ControlPicture name={kind} size={size} color={colors.onPaper} />;
+}
+
+export const CommandPicture = memo(function CommandPicture({ command, size, isMarked, testID }) {
+  const { reducedMotion } = useLook();
   const styles = useLookStyles(stylesFor);
-  const { kind, friend, repeat } = command;
+  const { kind, repeat } = command;
   const name = labelOf(buttonOf(command));
-  const diceSize = size * (repeat > 6 ? 0.66 : 0.56);
+  const width = size * commandWidthOf(command);
+  const pill = { width, height: size, borderRadius: size / 2 };
+  const mark = { margin: -size * 0.08, borderRadius: size, borderWidth: size * 0.13 };
   return (
     <View
       testID={testID}
       accessible
       role="img"
       aria-label={repeat > 1 ? `${name}, ${repeat} times` : name}
-      style={{ width: size * COMMAND_PITCH, height: size * 1.18 }}
+      aria-current={isMarked || undefined}
+      style={[
+        pill,
+        styles.row,
+        repeat > 1 && styles.repeated,
+        isMarked && !reducedMotion && styles.raised,
+      ]}
     >
-      <View style={[disc(size), common.centred, styles.token]}>
-        {kind === 'call' ? (
-          <Emoji name={friend} size={size * 0.76} />
-        ) : (
-          <ControlPicture name={kind} size={size} color={colors.onPaper} />
-        )}
+      <View style={[disc(size), common.centred, styles.token, styles[kind]]}>
+        <PressPicture command={command} size={size} />
       </View>
       {repeat > 1 && (
-        <View style={[common.absolute, disc(diceSize), common.centred, styles.dice]}>
-          <DiceFace count={repeat} size={diceSize * 0.92} />
-        </View>
+        <DiceFace
+          count={repeat}
+          size={repeat > 6 ? size : size * 0.72}
+          style={{ marginLeft: repeat > 6 ? 0 : -size * 0.06 }}
+        />
       )}
+      {isMarked && <View testID="mark" style={[common.overlay, mark, styles.mark]} />}
     </View>
   );
 });
 
 const stylesFor = (colors) =>
   StyleSheet.create({
-    token: {
-      backgroundColor: colors.onAccent,
-      borderWidth: StyleSheet.hairlineWidth,
-      borderColor: colors.faintOnPaper,
-    },
-    dice: { right: 1, bottom: 0, backgroundColor: colors.amber },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    token: { backgroundColor: colors.onAccent, borderWidth: 1, borderColor: colors.faintOnPaper },
+    left: { backgroundColor: colors.leftTurnWash },
+    right: { backgroundColor: colors.rightTurnWash },
+    repeated: { backgroundColor: colors.amber },
+    raised: { transform: [{ scale: 1.15 }] },
+    mark: { borderColor: colors.blue },
   });

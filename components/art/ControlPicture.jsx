@@ -1,12 +1,14 @@
 // The picture of a control, the same on its button, in a lesson and in the reference.
 
+import { memo } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 
 import { INKS, useLook } from '../../context/LookContext';
-import { common, disc } from '../shapes';
+import { common, disc, square } from '../shapes';
+import { Art } from './Art';
 import { DiceFace } from './DiceFace';
-import { DRAWN_ICONS, DrawnIcon } from './DrawnIcon';
+import { DRAWN_ICONS } from './drawnIcons';
 import { Glyph } from './Glyph';
 
 const GLYPHS = {
@@ -18,27 +20,63 @@ const GLYPHS = {
   undo: 'undo-variant',
 };
 
-/** A brush in a pot of paint. `paint` is a style with the paint's background colour. */
-export function ColorPicture({ size, paint = { backgroundColor: INKS[0].color } }) {
-  const { colors } = useLook();
-  const rim = { borderWidth: size * 0.04, borderColor: colors.onAccent };
+const FAINT = 0.22;
+
+function wedgeOf(at) {
+  const pointAt = (turn) => {
+    const angle = (2 * Math.PI * turn) / INKS.length;
+    return `${50 + 50 * Math.sin(angle)} ${50 - 50 * Math.cos(angle)}`;
+  };
+  return `M50 50L${pointAt(at)}A50 50 0 0 1 ${pointAt(at + 1)}Z`;
+}
+
+const Wheel = memo(function Wheel({ size }) {
   return (
-    <Animated.View testID="paint" style={[disc(size * 0.76), common.centred, rim, paint]}>
-      <Glyph name="brush" size={size * 0.46} color={colors.onAccent} />
-    </Animated.View>
+    <View style={common.overlay}>
+      <Svg viewBox="0 0 100 100" {...square(size)}>
+        {INKS.map(({ color }, at) => (
+          <Path key={color} d={wedgeOf(at)} fill={color} />
+        ))}
+      </Svg>
+    </View>
+  );
+});
+
+/** A brush in a wheel of all the inks: "next colour". On the button it is in the present `paint`. */
+export function ColorPicture({ size, paint }) {
+  const { colors } = useLook();
+  const pot = { backgroundColor: paint ?? colors.onAccent, borderColor: colors.onAccent };
+  const potSize = size * (paint ? 0.66 : 0.48);
+  return (
+    <View style={[square(size * 0.84), common.centred]}>
+      <Wheel size={size * 0.84} />
+      <View
+        testID="paint"
+        style={[disc(potSize), common.centred, pot, { borderWidth: size * 0.04 }]}
+      >
+        <Glyph
+          name="brush"
+          size={potSize * 0.66}
+          color={paint ? colors.onAccent : colors.onPaper}
+        />
+      </View>
+    </View>
   );
 }
 
-/** A big and a small footprint. `big` and `small` are styles that can fade either. */
-export function SizePicture({ size, color, big, small }) {
+/** A big and a small footprint. Given the present `stepSize`, it fades the other. */
+export function SizePicture({ size, color, stepSize }) {
   return (
     <View style={{ flexDirection: 'row', alignItems: 'flex-end' }}>
-      <Animated.View testID="big-paw" style={big}>
+      <View testID="big-paw" style={{ opacity: stepSize === 'small' ? FAINT : 1 }}>
         <Glyph name="paw" size={size * 0.52} color={color} />
-      </Animated.View>
-      <Animated.View testID="small-paw" style={[{ marginLeft: -size * 0.03 }, small]}>
+      </View>
+      <View
+        testID="small-paw"
+        style={{ opacity: stepSize === 'big' ? FAINT : 1, marginLeft: -size * 0.03 }}
+      >
         <Glyph name="paw" size={size * 0.28} color={color} />
-      </Animated.View>
+      </View>
     </View>
   );
 }
@@ -50,6 +88,6 @@ export function ControlPicture({ name, size, color }) {
   if (name === 'color') return <ColorPicture size={size} />;
   if (name === 'size') return <SizePicture size={size} color={tint} />;
   if (name === 'dice') return <DiceFace count={3} size={size * 0.8} />;
-  if (name in DRAWN_ICONS) return <DrawnIcon name={name} size={size * 0.8} color={tint} />;
+  if (name in DRAWN_ICONS) return <Art markup={DRAWN_ICONS[name]} size={size * 0.8} color={tint} />;
   return <Glyph name={GLYPHS[name]} size={size * (name === 'step' ? 0.8 : 0.62)} color={tint} />;
 }

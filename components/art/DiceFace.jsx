@@ -1,4 +1,5 @@
 // A dice count as a picture: one die up to six, and from twelve on, two to six little sixes.
+// Those are dark, so that they can be counted even when their pips are too small to see.
 
 import Svg, { Path, Rect } from 'react-native-svg';
 
@@ -27,13 +28,13 @@ const PIPS = {
 // For each number of dice, their side in a 100 × 100 box and how many stand in each row.
 const CLUSTERS = {
   1: { side: 70, rows: [1] },
-  2: { side: 45, rows: [2] },
-  3: { side: 38, rows: [1, 2] },
-  4: { side: 36, rows: [2, 2] },
-  5: { side: 29.5, rows: [3, 2] },
-  6: { side: 29.5, rows: [3, 3] },
+  2: { side: 40, rows: [2] },
+  3: { side: 35, rows: [1, 2] },
+  4: { side: 34, rows: [2, 2] },
+  5: { side: 26, rows: [3, 2] },
+  6: { side: 26, rows: [3, 3] },
 };
-const SPACE = 4;
+const SPACE = 8;
 
 function diceOf(count) {
   const { side, rows } = CLUSTERS[Math.ceil(count / 6)];
@@ -47,11 +48,13 @@ function diceOf(count) {
   return { side, centres, pips };
 }
 
-export function DiceFace({ count, size }) {
+export function DiceFace({ count, size, style }) {
   const { colors } = useLook();
   const { side, centres, pips } = diceOf(count);
+  const [body, pip] =
+    count > 6 ? [colors.onPaper, colors.onAccent] : [colors.onAccent, colors.onPaper];
   return (
-    <Svg viewBox="0 0 100 100" {...square(size)}>
+    <Svg viewBox="0 0 100 100" {...square(size)} style={style}>
       {centres.map(([x, y]) => (
         <Rect
           key={`${x} ${y}`}
@@ -59,12 +62,12 @@ export function DiceFace({ count, size }) {
           y={y - side / 2}
           {...square(side)}
           rx={side * 0.2}
-          fill={colors.onAccent}
+          fill={body}
           stroke={colors.onPaper}
           strokeWidth={side * 0.07}
         />
       ))}
-      <Path d={dotsPath(pips, side * (count === 1 ? 0.14 : 0.1))} fill={colors.onPaper} />
+      <Path d={dotsPath(pips, side * (count === 1 ? 0.14 : count > 6 ? 0.08 : 0.1))} fill={pip} />
     </Svg>
   );
 }

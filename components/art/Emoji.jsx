@@ -8,14 +8,11 @@ import monkey from '@iconify-icons/fluent-emoji-flat/monkey-face';
 import mouse from '@iconify-icons/fluent-emoji-flat/mouse-face';
 import book from '@iconify-icons/fluent-emoji-flat/open-book';
 import owl from '@iconify-icons/fluent-emoji-flat/owl';
-import { memo } from 'react';
-import { SvgXml } from 'react-native-svg';
 
-import { square } from '../shapes';
+import { Art } from './Art';
 
 const ART = { monkey, elephant, owl, hamster, mouse, hat, medal, book };
 
-export const Emoji = memo(function Emoji({ name, size }) {
-  const { width, height, body } = ART[name];
-  return <SvgXml xml={`<svg viewBox="0 0 ${width} ${height}">${body}</svg>`} {...square(size)} />;
-});
+export function Emoji({ name, size }) {
+  return <Art markup={ART[name].body} side={ART[name].width} size={size} />;
+}

@@ -1,43 +1,63 @@
 // A friend, with its hat while in school and its certificate badge once trained.
 
-import { View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useLook } from '../../context/LookContext';
+import { useLook, useLookStyles } from '../../context/LookContext';
 import { common, square } from '../shapes';
 import { Emoji } from './Emoji';
+import { Figure } from './Figure';
 
 /** The badge's side, and its centre from the picture's top left corner, in picture sizes. */
-export const BADGE = { side: 0.44, centre: 0.82 };
+export const BADGE = { side: 0.57, centre: 0.72 };
 
-function Badge({ size }) {
+function Badge({ figure, size }) {
   const { colors } = useLook();
+  const styles = useLookStyles(stylesFor);
+  const side = Math.round(size * BADGE.side);
+  const corner = size * BADGE.centre - side / 2;
+  const sheet = { left: corner, top: corner, borderRadius: side * 0.12, borderWidth: side * 0.055 };
+  const seal = { left: -side * 0.25, bottom: -side * 0.06 };
   return (
-    <Svg viewBox="0 0 40 40" {...square(size)}>
-      <Rect x={2} y={6} width={36} height={26} rx={4} fill={colors.amberEdge} />
-      <Rect x={4} y={8} width={32} height={22} rx={2.5} fill={colors.paper} />
-      <Path d="M9 14H31M9 20H17" stroke={colors.faintOnPaper} strokeWidth={2.5} />
-      <Path d="M22 28L20 39L27 35.5L34 39L32 28Z" fill={colors.red} />
-      <Circle cx={27} cy={26} r={7} fill={colors.amber} stroke={colors.amberEdge} />
-    </Svg>
-  );
-}
-
-export function FriendPicture({ id, state, size }) {
-  const badgeAt = size * (BADGE.centre - BADGE.side / 2);
-  return (
-    <View style={[square(size), common.centred]}>
-      <Emoji name={id} size={size * 0.72} />
-      {state === 'inSchool' && (
-        <View testID="hat" style={[common.absolute, { top: -size * 0.2, left: size * 0.16 }]}>
-          <Emoji name="hat" size={size * 0.68} />
-        </View>
-      )}
-      {state === 'trained' && (
-        <View testID="badge" style={[common.absolute, { top: badgeAt, left: badgeAt }]}>
-          <Badge size={size * BADGE.side} />
-        </View>
-      )}
+    <View
+      testID="badge"
+      style={[common.absolute, square(side), common.centred, styles.sheet, sheet]}
+    >
+      {figure && <Figure figure={figure} size={side * 0.8} />}
+      <View style={[common.absolute, seal]}>
+        <Svg viewBox="0 0 16 22" width={side * 0.34} height={side * 0.47}>
+          <Path d="M3.5 11L2 22L8 18.5L14 22L12.5 11Z" fill={colors.red} />
+          <Circle cx={8} cy={8} r={7} fill={colors.amber} stroke={colors.amberEdge} />
+        </Svg>
+      </View>
     </View>
   );
 }
+
+/** The school hat, placed for a friend's picture of `size`. */
+export function Hat({ size, testID }) {
+  return (
+    <View testID={testID} style={[common.absolute, { top: -size * 0.2, left: size * 0.16 }]}>
+      <Emoji name="hat" size={size * 0.68} />
+    </View>
+  );
+}
+
+export function FriendPicture({ id, state, figure, size }) {
+  // A trained friend leans aside to hold up its certificate.
+  const aside = state === 'trained' && { marginRight: size * 0.26, marginBottom: size * 0.34 };
+  return (
+    <View style={[square(size), common.centred]}>
+      <View style={aside}>
+        <Emoji name={id} size={size * (aside ? 0.64 : 0.72)} />
+      </View>
+      {state === 'inSchool' && <Hat testID="hat" size={size} />}
+      {state === 'trained' && <Badge figure={figure} size={size} />}
+    </View>
+  );
+}
+
+const stylesFor = (colors) =>
+  StyleSheet.create({
+    sheet: { backgroundColor: colors.paper, borderColor: colors.amberEdge },
+  });

@@ -1,7 +1,8 @@
 // One MaterialCommunityIcons picture. It is drawn as text, so screen readers are kept from it.
 
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
-export function Glyph({ name, size, color }) {
+export const Glyph = memo(function Glyph({ name, size, color }) {
   return <MaterialCommunityIcons aria-hidden name={name} size={Math.round(size)} color={color} />;
-}
+});

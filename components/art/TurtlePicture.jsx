@@ -1,27 +1,22 @@
-// The turtle, inside a ring of its ink.
+// The turtle, with its flippers on a view of their own so that they can paddle.
 
 import { memo } from 'react';
 import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import Animated from 'react-native-reanimated';
 
-import { common, disc, square } from '../shapes';
-import { TURTLE_ART } from './turtleArt';
+import { common, square } from '../shapes';
+import { Art } from './Art';
+import { BODY_ART, FLIPPERS_ART } from './turtleArt';
 
-const TURTLE_XML = `<svg viewBox="0 0 100 100">${TURTLE_ART}</svg>`;
-
-const Body = memo(function Body({ size }) {
+export const TurtlePicture = memo(function TurtlePicture({ size, flipperStyle }) {
   return (
-    <View style={common.overlay}>
-      <SvgXml xml={TURTLE_XML} {...square(size)} />
+    <View style={square(size)}>
+      <Animated.View testID="flippers" style={[common.overlay, flipperStyle]}>
+        <Art markup={FLIPPERS_ART} size={size} />
+      </Animated.View>
+      <View style={common.overlay}>
+        <Art markup={BODY_ART} size={size} />
+      </View>
     </View>
   );
 });
-
-export function TurtlePicture({ size, color }) {
-  return (
-    <View style={square(size)}>
-      <View style={[disc(size), { borderWidth: size * 0.055, borderColor: color }]} />
-      <Body size={size} />
-    </View>
-  );
-}

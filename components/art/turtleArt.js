@@ -9,21 +9,34 @@ const EYE = '#FFFFFF';
 const PUPIL = '#20301F';
 const CHEEK = '#F7A399';
 
-const mirrored = (half) => `${half}<g transform="matrix(-1 0 0 1 100 0)">${half}</g>`;
+// The colours of the two Rotate buttons.
+export const LEFT_FLIPPER = '#FFA826';
+export const RIGHT_FLIPPER = '#5B3FD6';
 
-export const TURTLE_ART = `
-<g stroke="${OUTLINE}" stroke-width="2" stroke-linejoin="round" stroke-linecap="round">
+const flipped = (art) => `<g transform="matrix(-1 0 0 1 100 0)">${art}</g>`;
+const mirrored = (half) => half + flipped(half);
+const outlined = (art) =>
+  `<g stroke="${OUTLINE}" stroke-width="2" stroke-linejoin="round" stroke-linecap="round">${art}</g>`;
+
+const frontFlipper = (fill) =>
+  `<path d="M39 43C30 32 17 32 13 42C12 46 15 47.5 19 47C24 46.5 28 49 34 56Z" fill="${fill}"/>`;
+
+export const FLIPPERS_ART = outlined(`
+  ${frontFlipper(LEFT_FLIPPER)}
+  ${flipped(frontFlipper(RIGHT_FLIPPER))}
+  ${mirrored(`<path d="M36 64C25 68 22 76 24.5 80C27 84 35 82 43 72Z" fill="${SKIN}"/>`)}`);
+
+export const BODY_ART =
+  outlined(`
   <path d="M44.5 79Q46.5 91 50 98.5Q53.5 91 55.5 79Z" fill="${SKIN}"/>
-  ${mirrored(`
-    <path d="M35 41C29 32 17 32 13 42C12 46 15 47.5 19 47C24 46.5 27 49 30 53Z" fill="${SKIN}"/>
-    <path d="M31 67C25 69 22 76 24.5 80C27 84 35 82 39 76Z" fill="${SKIN}"/>`)}
   <path d="M50 7.5C60 7.5 65 15 65 23C65 30 60 33 59 40H41C40 33 35 30 35 23C35 15 40 7.5 50 7.5Z" fill="${SKIN}"/>
   <ellipse cx="50" cy="58" rx="23" ry="25" fill="${SHELL}"/>
   <path d="M50 46L60 52V64L50 70L40 64V52Z" fill="${PLATE}"/>
   <path d="M50 46V34M50 70V82M60 52L70 46M40 52L30 46M60 64L70 70M40 64L30 70" fill="none"/>
-  <path d="M45.5 25Q50 29.5 54.5 25" fill="none" stroke-width="1.5"/>
-</g>
-${mirrored(`
+  <path d="M45.5 25Q50 29.5 54.5 25" fill="none" stroke-width="1.5"/>`) +
+  mirrored(`
   <circle cx="40" cy="24.8" r="2.3" fill="${CHEEK}"/>
   <circle cx="44.2" cy="17.2" r="4.6" fill="${EYE}"/>
-  <circle cx="44.6" cy="16.3" r="2.8" fill="${PUPIL}"/>`)}`;
+  <circle cx="44.6" cy="16.3" r="2.8" fill="${PUPIL}"/>`);
+
+export const TURTLE_ART = FLIPPERS_ART + BODY_ART;

@@ -6,19 +6,20 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import { INKS } from '../../context/LookContext';
 import { common } from '../shapes';
-import { lineWidthAt, pathsOf } from './paths';
+import { lineWidthAt } from './paths';
 
-/** Segments `from` up to `to`. The array only ever grows, so equal props mean equal lines. */
-export const Lines = memo(function Lines({ segments, from, to }) {
-  return pathsOf(segments, from, to).map(({ colorIndex, d }, index) => (
-    <Path key={index} d={d} stroke={INKS[colorIndex].color} />
-  ));
+const InkPath = memo(function InkPath({ colorIndex, d }) {
+  return <Path d={d} stroke={INKS[colorIndex].color} />;
 });
 
-/** One Svg over `box`, a part of the paper in points, whose children are drawn in units. */
-export function Sheet({ paper, scale, box = { ...paper, left: 0, top: 0 }, children }) {
+export const Paths = memo(function Paths({ paths }) {
+  return paths.map((path, at) => <InkPath key={at} colorIndex={path.colorIndex} d={path.d} />);
+});
+
+/** One Svg over `box`, a part of a paper of `size` points, whose children are drawn in units. */
+export function Sheet({ size, scale, box = { ...size, left: 0, top: 0 }, children }) {
   const { left, top, width, height } = box;
-  const inUnits = [left - paper.width / 2, top - paper.height / 2, width, height].map(
+  const inUnits = [left - size.width / 2, top - size.height / 2, width, height].map(
     (points) => points / scale,
   );
   return (
@@ -39,3 +40,13 @@ export function Sheet({ paper, scale, box = { ...paper, left: 0, top: 0 }, child
     </View>
   );
 }
+
+/** The blocks of a plan, on a sheet of their own. */
+export const PlannedSheet = memo(function PlannedSheet({ blocks, size, scale }) {
+  if (blocks.length === 0) return null;
+  return (
+    <Sheet size={size} scale={scale}>
+      {blocks.map((block, at) => block && <Paths key={at} paths={block.paths} />)}
+    </Sheet>
+  );
+});

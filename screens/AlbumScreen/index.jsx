@@ -1,19 +1,24 @@
 // The album, as an overlay on the canvas. The bars stay in reach, for Rake and Album.
 
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { Emoji } from '../../components/art/Emoji';
-import { useEntrance } from '../../components/motion';
+import { FADE_IN, GROW_IN } from '../../components/motion';
 import { common } from '../../components/shapes';
 import { useLayout } from '../../context/LayoutContext';
 import { radii, useLook, useLookStyles } from '../../context/LookContext';
 import { useToyState } from '../../context/ToyContext';
 import { shownIndexOf } from '../../engine/album';
+import { KeepChip } from './components/KeepChip';
 import { PageDots } from './components/PageDots';
 import { Pager } from './components/Pager';
+import { Pages } from './components/Pages';
 import { SweptPage } from './components/SweptPage';
-import { UndoChip } from './components/UndoChip';
+import { useIsAboutToOpen } from './hooks/useIsAboutToOpen';
+
+// In a browser, a double tap or a resting palm must not zoom or pan the page.
+const FIXED = { touchAction: 'none' };
 
 function EmptyBook() {
   const { canvas } = useLayout();
@@ -23,14 +28,14 @@ function EmptyBook() {
       accessible
       role="img"
       aria-label="The album is empty"
-      style={[common.overlay, common.centred]}
+      style={[StyleSheet.absoluteFill, common.centred, FIXED]}
     >
       <Emoji name="book" size={Math.min(canvas.width, canvas.height) * 0.6} />
     </View>
   );
 }
 
-export default function AlbumScreen() {
+function Album({ isOpen }) {
   const styles = useLookStyles(stylesFor);
   const { reducedMotion } = useLook();
   const { canvas } = useLayout();
@@ -38,26 +43,29 @@ export default function AlbumScreen() {
   const count = useToyState(({ pages }) => pages.length);
   const index = useToyState(shownIndexOf);
   const hasPages = isRead && count > 0;
-  const entrance = useEntrance();
-  const opening = useAnimatedStyle(() => ({
-    opacity: entrance.get(),
-    transform: [{ scale: reducedMotion ? 1 : 1 - 0.15 * (1 - entrance.get()) ** 2 }],
-  }));
+  const opening = reducedMotion ? FADE_IN : GROW_IN;
 
   return (
     <Animated.View
-      testID="album-view"
+      testID={isOpen ? 'album-view' : undefined}
+      aria-hidden={!isOpen}
       role="group"
       aria-label={hasPages ? `Picture ${index + 1} of ${count}` : 'Album'}
-      style={[styles.shelf, canvas, opening]}
+      style={[styles.shelf, canvas, isOpen ? opening : styles.unseen]}
     >
-      {hasPages && <Pager key={`${canvas.width} ${canvas.height}`} number={index + 1} />}
+      {hasPages && <Pages />}
+      {hasPages && isOpen && <Pager number={index + 1} />}
       {hasPages && <PageDots count={count} index={index} />}
-      {isRead && count === 0 && <EmptyBook />}
+      {isOpen && isRead && count === 0 && <EmptyBook />}
       <SweptPage />
-      <UndoChip />
+      <KeepChip />
     </Animated.View>
   );
+}
+
+export default function AlbumScreen() {
+  const isOpen = useToyState(({ view }) => view === 'album');
+  return useIsAboutToOpen() || isOpen ? <Album isOpen={isOpen} /> : null;
 }
 
 const stylesFor = (colors) =>
@@ -68,4 +76,5 @@ const stylesFor = (colors) =>
       borderRadius: radii.lg,
       overflow: 'hidden',
     },
+    unseen: { opacity: 0, pointerEvents: 'none' },
   });

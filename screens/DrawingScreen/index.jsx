@@ -1,25 +1,43 @@
 // The main screen: the canvas, the friends and the controls.
 
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
+import { transition } from '../../components/motion';
 import { useLookStyles } from '../../context/LookContext';
 import { useToyState } from '../../context/ToyContext';
 import { Canvas } from './components/Canvas';
 import { Certificate } from './components/Certificate';
-import { ControlBar } from './components/ControlBar';
+import { DrawingControls, RakeAndAlbum } from './components/ControlBar';
 import { FriendsBar } from './components/FriendsBar';
 import { InfoButton } from './components/InfoButton';
+import { OfferChip } from './components/OfferChip';
+
+const DIMMED = 0.3;
+const DIMMING = transition('opacity');
 
 export default function DrawingScreen() {
   const styles = useLookStyles(stylesFor);
   const view = useToyState((state) => state.view);
+  const isInAlbum = view === 'album';
   return (
     <View aria-hidden={view === 'reference'} style={styles.screen}>
       <View style={styles.ground} />
       <Canvas />
-      <FriendsBar />
-      <ControlBar />
-      {view !== 'album' && <InfoButton />}
+      <Animated.View
+        testID="drawing-buttons"
+        // As a prop, since a browser's box-none needs a ready-made style, and Reanimated copies them.
+        pointerEvents="box-none"
+        style={[StyleSheet.absoluteFill, DIMMING, { opacity: isInAlbum ? DIMMED : 1 }]}
+      >
+        <FriendsBar />
+        <DrawingControls />
+      </Animated.View>
+      <RakeAndAlbum />
+      <View style={[StyleSheet.absoluteFill, styles.untouchable, isInAlbum && styles.hidden]}>
+        <InfoButton />
+      </View>
+      <OfferChip />
       {view === 'drawing' && <Certificate />}
     </View>
   );
@@ -28,6 +46,8 @@ export default function DrawingScreen() {
 const stylesFor = (colors) =>
   StyleSheet.create({
     screen: { flex: 1 },
+    untouchable: { pointerEvents: 'box-none' },
+    hidden: { display: 'none' },
     // In a browser a resting palm would pan the page and cancel every other finger. The rule is on
     // a view of its own because, above the ink, it would cost time for every line on every frame.
     ground: { flex: 1, backgroundColor: colors.ground, touchAction: 'none' },

@@ -1,5 +1,6 @@
 // The adults' reference: the only screen with words.
 
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -7,13 +8,26 @@ import { ControlPicture } from '../../components/art/ControlPicture';
 import { PictureButton } from '../../components/PictureButton';
 import { useLayout } from '../../context/LayoutContext';
 import { gaps, useLookStyles } from '../../context/LookContext';
+import { useToyState } from '../../context/ToyContext';
 import { Prose } from './components/Prose';
 import { Recipe } from './components/Recipe';
 import { Section } from './components/Section';
 import { RECIPES } from './recipes';
-import { ALBUM, BUTTONS, CREDITS, INTRODUCTION, PROGRAMMING, SURPRISES } from './sections';
+import {
+  ALBUM,
+  BUTTONS,
+  CREDITS,
+  HOW_TO_FOLLOW,
+  INTRODUCTION,
+  PROGRAMMING,
+  SURPRISES,
+} from './sections';
 
-export default function ReferenceScreen() {
+/** `placeRef` holds how far down the reader was, so that a recipe is still there on return. */
+function Reference({ placeRef }) {
+  const scrollView = useRef(null);
+  const returnToPlace = () =>
+    scrollView.current?.scrollTo({ y: placeRef.current, animated: false });
   const styles = useLookStyles(stylesFor);
   const size = Math.min(useLayout().size, 64);
   return (
@@ -24,15 +38,20 @@ export default function ReferenceScreen() {
         </PictureButton>
         <Prose kind="title">For adults</Prose>
       </View>
-      <ScrollView contentContainerStyle={styles.column}>
+      <ScrollView
+        ref={scrollView}
+        testID="reference-text"
+        style={styles.text}
+        contentContainerStyle={styles.column}
+        onContentSizeChange={returnToPlace}
+        onScroll={({ nativeEvent }) => (placeRef.current = nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+      >
         <Prose>{INTRODUCTION}</Prose>
         <Section {...BUTTONS} />
         <Section {...PROGRAMMING} />
         <Prose kind="heading">Three things to try</Prose>
-        <Prose>
-          To teach a friend, hold it, press the pictures shown, and hold it again. Where a picture
-          has a small dice, set the dice to that face first.
-        </Prose>
+        <Prose>{HOW_TO_FOLLOW}</Prose>
         {RECIPES.map((recipe) => (
           <Recipe key={recipe.title} {...recipe} />
         ))}
@@ -45,9 +64,16 @@ export default function ReferenceScreen() {
   );
 }
 
+export default function ReferenceScreen() {
+  const placeRef = useRef(0);
+  return useToyState(({ view }) => view === 'reference') ? <Reference placeRef={placeRef} /> : null;
+}
+
 const stylesFor = (colors) =>
   StyleSheet.create({
-    screen: { backgroundColor: colors.ground },
+    // In a browser, a double tap must not zoom the page.
+    screen: { backgroundColor: colors.ground, touchAction: 'manipulation' },
+    text: { touchAction: 'manipulation' },
     header: {
       flexDirection: 'row',
       alignItems: 'center',

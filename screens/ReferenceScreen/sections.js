@@ -1,5 +1,33 @@
 // The words of the adults' reference. Each entry stands beside the picture that it names.
 
+import { UNDO_MS } from '../../engine/deletion';
+import { DICE_COUNTS } from '../../engine/dice';
+import { FIGURE_SIDE } from '../../engine/figure';
+import {
+  MAX_LESSON_COMMANDS,
+  MAX_PAGES,
+  MAX_REPLAY_PRIMITIVES,
+  MAX_SEGMENTS,
+} from '../../engine/limits';
+import { COLOR_COUNT, STEP_LENGTHS, TURN_DEG } from '../../engine/turtle';
+import { OFFERS_END_MS } from '../../engine/undo';
+
+const number = (value) => value.toLocaleString('en');
+const seconds = (ms) => `${ms / 1000} seconds`;
+
+const CORNERS = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 1],
+].map((corner) => corner.map((at) => at * FIGURE_SIDE));
+const SQUARE = {
+  lines: CORNERS.map(([x1, y1], at) => {
+    const [x2, y2] = CORNERS[(at + 1) % CORNERS.length];
+    return { x1, y1, x2, y2 };
+  }),
+};
+
 export const INTRODUCTION =
   'Your child steers a turtle that draws with its tail, and teaches five animal friends to do ' +
   'the steering. That is programming: sequences, procedures and loops, with nothing to read.';
@@ -8,31 +36,40 @@ export const BUTTONS = {
   title: 'The buttons',
   entries: [
     { picture: 'step', name: 'Step', text: 'Walks one step forward and draws a line.' },
-    { picture: 'left', name: 'Rotate Left', text: 'Turns 30° to the turtle’s own left.' },
+    {
+      picture: 'left',
+      name: 'Rotate Left',
+      text: `Turns ${TURN_DEG}° to the turtle’s own left, the side of its orange flipper.`,
+    },
     {
       picture: 'right',
       name: 'Rotate Right',
-      text: 'Turns 30° to its right. Three turns make a square corner, and twelve a full circle.',
+      text: `Turns ${TURN_DEG}° towards its purple flipper. A square corner is ${90 / TURN_DEG} turns, and a full circle ${360 / TURN_DEG}.`,
     },
     {
       picture: 'color',
       name: 'Color',
-      text: 'Moves on to the next of eight colors. The ring round the turtle shows it.',
+      text: `Moves on to the next of ${COLOR_COUNT} colors. The ring round the turtle shows it.`,
     },
     {
       picture: 'size',
       name: 'Size',
-      text: 'Switches between big and small steps. Four small steps make a big one.',
+      text: `Switches between big and small steps, and the turtle grows or shrinks to match. A big step is ${STEP_LENGTHS.big / STEP_LENGTHS.small} small ones.`,
     },
     {
       picture: 'center',
       name: 'Center',
-      text: 'Brings the turtle back to the middle without drawing. It pulses when the turtle has wandered off.',
+      text: 'Brings the turtle back to the middle, facing up, without drawing. It pulses when the turtle has wandered off.',
     },
     {
       picture: 'rake',
       name: 'Rake',
-      text: 'Stops the turtle, clears the canvas and starts again from the middle. The friends keep what they know.',
+      text: 'Stops the turtle, clears the canvas and starts again from the middle. The color, the size and what the friends know all stay.',
+    },
+    {
+      picture: 'undo',
+      name: 'Taking back',
+      text: `This chip appears after Rake clears a picture, after a page replaces some work, and in school. Each tap takes back one of those, or one press of the lesson. Outside school it waits until your child draws again, and then goes in ${seconds(OFFERS_END_MS)}.`,
     },
   ],
 };
@@ -44,13 +81,14 @@ export const PROGRAMMING = {
       picture: 'monkey',
       state: 'inSchool',
       name: 'School (procedures)',
-      text: 'Hold a friend until its ring fills. It puts on a hat, forgets its old lesson and remembers every press from now on. Hold it again to end school.',
+      text: 'Hold a friend until its ring fills. It puts on a hat and starts a new lesson, made of the turtle buttons and friends pressed from now on. Hold it again to end school. Until then, the chip leads back to its old lesson. Rake is not recorded, and does not restart a lesson.',
     },
     {
       picture: 'monkey',
       state: 'trained',
+      figure: SQUARE,
       name: 'Replay',
-      text: 'A friend with a certificate repeats its lesson when tapped. It starts from wherever the turtle is, in the present color and size, so one lesson makes many pictures.',
+      text: 'A friend’s certificate shows what it draws. Tap it to replay, and its lesson appears along the bottom. It starts from wherever the turtle is, in the present color and size, so one lesson makes many pictures. Tapped during a run, it waits its turn.',
     },
     {
       picture: 'elephant',
@@ -61,15 +99,19 @@ export const PROGRAMMING = {
     {
       picture: 'dice',
       name: 'Dice (loops)',
-      text: 'Tap to choose 1 to 6, 12, 18, 24, 30 or 36; from 12 on, count the little sixes. The next turtle button or friend runs that many times, and the dice goes back to 1. Lessons remember the dice too.',
+      text: `Tap to go through ${DICE_COUNTS.join(', ')}; past 6, count the little sixes. The next turtle button or friend runs that many times, and the dice goes back to 1. Lessons remember the dice too.`,
     },
     {
       picture: 'owl',
-      name: 'School’s limits',
-      text: 'A shake means no. Only one friend goes to school at a time. The pupil cannot be asked to draw, and cannot call a friend that calls it back. A lesson holds 2,000 presses, and one tap runs for at most 20,000 moves.',
+      name: 'Limits',
+      text: `A shake means no; with reduced motion turned on, a red sign says so instead. Only one friend goes to school at a time. The pupil cannot be asked to draw, and cannot call a friend that calls it back. A lesson holds ${number(MAX_LESSON_COMMANDS)} presses, one tap runs for at most ${number(MAX_REPLAY_PRIMITIVES)} moves, and a picture holds ${number(MAX_SEGMENTS)} steps.`,
     },
   ],
 };
+
+export const HOW_TO_FOLLOW =
+  'Start with the dice on 1. To teach a friend, hold it, press the pictures shown, and hold it ' +
+  'again. Where a picture has a dice beside it, set the dice to that face first.';
 
 export const ALBUM = {
   title: 'The album',
@@ -77,7 +119,7 @@ export const ALBUM = {
     {
       picture: 'album',
       name: 'Saving',
-      text: 'Tap to save the picture together with what the friends know. The album holds 200 pages. A warning sign here means the device could not save: free some space, and the next press tries again.',
+      text: `Tap to save the picture together with what the friends know. The album holds ${MAX_PAGES} pages. A warning sign here means the device could not save or read something. Each press tries again; if the sign stays, free some space.`,
     },
     {
       picture: 'openAlbum',
@@ -87,12 +129,12 @@ export const ALBUM = {
     {
       picture: 'rake',
       name: 'Deleting',
-      text: 'In the album, hold Rake. The page wiggles and dims, and is swept away two seconds after you let go.',
+      text: `In the album, hold Rake. The page wiggles and dims, and is swept away ${seconds(UNDO_MS)} later, counted from when you have let go. A quick tap on Rake instead leaves the album and clears the drawing.`,
     },
     {
       picture: 'undo',
       name: 'Keeping it after all',
-      text: 'Tap this chip before its ring runs out, or leave the album.',
+      text: 'Tap this chip or the page before the ring runs out, or leave the album.',
     },
   ],
 };
@@ -101,34 +143,35 @@ export const SURPRISES = {
   title: 'Good to know',
   entries: [
     {
-      picture: 'center',
-      name: 'Center also resets the heading',
-      text: 'The turtle faces up again, so a lesson with Center in it draws the same lines each time.',
+      picture: 'color',
+      name: 'Color and size carry over',
+      text: 'Center fixes only where the moves after it start. A lesson begins in whatever color and size the turtle has, so a page that is brought back may replay in others than it was drawn in.',
     },
     {
       picture: 'elephant',
       state: 'trained',
+      figure: SQUARE,
       name: 'Retraining a friend changes its callers',
-      text: 'If Elephant calls Monkey and Monkey learns something new, Elephant draws the new thing.',
+      text: 'If Elephant calls Monkey and Monkey learns something new, Elephant draws the new thing. If that leaves Elephant nothing to do, it shakes and Monkey lights up.',
     },
     {
       picture: 'right',
-      name: 'A press during a run lands mid-figure',
-      text: 'It changes the picture at once. A lesson keeps presses in order, though, so its replay finishes the figure first. Wait for the turtle if the two should match.',
+      name: 'Presses during a run',
+      text: 'A turtle button changes the picture at once, in mid-figure. In school the turtle first finishes what it was drawing, so the replay matches the lesson.',
     },
     {
       picture: 'openAlbum',
       name: 'Tapping a page replaces things',
-      text: 'All five friends and the unsaved drawing give way to the page’s. Save first to keep them.',
+      text: 'All five friends and the unsaved drawing give way to the page’s. The chip brings them back.',
     },
     {
       picture: 'album',
       name: 'Pictures stay on this device only',
-      text: 'Nothing is sent anywhere, and cloud backup is off, so removing the app removes the album. A drawing that was not saved is gone when the app closes; the friends are always kept.',
+      text: 'Nothing is sent anywhere, and cloud backup is off, so removing the app removes the album. A drawing that was not saved is gone when the app closes, and so is what the chip could bring back. The friends are always kept.',
     },
   ],
 };
 
 export const CREDITS =
   'The animals, hat, medal and book are from Fluent Emoji, © Microsoft Corporation, under the MIT ' +
-  'License. The button icons are Material Design Icons by Pictogrammers, under the Apache License 2.0.';
+  'License. Some button icons are Material Design Icons by Pictogrammers, under the Apache License 2.0.';

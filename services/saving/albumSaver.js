@@ -11,94 +11,102 @@ const PAGE_PREFIX = 'album:';
 const SLICE_MS = 8;
 
 const keyOf = (id) => PAGE_PREFIX + id;
+const idsIn = (keys) =>
+  keys.filter((key) => key.startsWith(PAGE_PREFIX)).map((key) => key.slice(PAGE_PREFIX.length));
 
 export function createAlbumSaver({ toy, storage, clock }) {
-  let listed = [];
-  let unlisted = [];
-  let order = []; // every page that storage may hold, also those that cannot be read
-  let savedList = null; // stays null, and the list untouched, unless the whole order is known
-  let isOrderKnown = true;
-  const written = new Map(); // the toy's pages, by id: whether the write is known to have landed
+  // Every page that storage may hold, by id: 'unread', 'damaged', 'unsaved' or 'saved'.
+  const statuses = new Map();
+  let listed = []; // the stored list
+  let areAllFound = false;
 
-  function loseTrackOfOrder(fallback) {
-    isOrderKnown = false;
-    return fallback;
+  const toyPages = () => toy.store.getState().pages;
+  const idsThatAre = (...wanted) =>
+    [...statuses].filter(([, status]) => wanted.includes(status)).map(([id]) => id);
+
+  /** Listed pages in the list's order, then the others by date. */
+  function inOrder(pages) {
+    const places = new Map(listed.map((id, place) => [id, place]));
+    const placeOf = ({ id }) => places.get(id) ?? listed.length;
+    return pages.sort((a, b) => placeOf(a) - placeOf(b) || a.createdAt - b.createdAt);
   }
 
-  async function readPages() {
-    const pages = new Map();
-    const gone = new Set();
-    let sliceEndsAt = 0;
-    for (const id of [...listed, ...unlisted]) {
-      if (clock.now() >= sliceEndsAt) {
-        await new Promise((resolve) => clock.after(0, resolve));
-        sliceEndsAt = clock.now() + SLICE_MS;
-      }
-      const text = await storage
-        .load(keyOf(id))
-        .catch(() => (unlisted.includes(id) ? loseTrackOfOrder('') : ''));
-      const page = readPage(text);
-      if (page?.id === id) pages.set(id, page);
-      if (text === null) gone.add(id);
-    }
-    return { pages, gone };
-  }
-
-  const removal = (id) => async () => {
-    await storage.remove(keyOf(id));
-    written.delete(id);
-    order = order.filter((other) => other !== id);
-  };
-
-  const saving = (page) => async () => {
-    if (!written.has(page.id)) order.push(page.id);
-    written.set(page.id, false);
-    await storage.save(keyOf(page.id), writePage(page));
-    written.set(page.id, true);
-  };
-
-  async function writeList() {
-    const list = writePageIds(order);
-    if (savedList === null || savedList === list) return;
-    await storage.save(LIST_KEY, list);
-    savedList = list;
+  async function readOne(id) {
+    const text = await storage.load(keyOf(id));
+    const page = readPage(text);
+    if (text === null) statuses.delete(id);
+    else if (page?.id === id) return page;
+    else statuses.set(id, 'damaged');
   }
 
   return {
-    /** Finds out which pages there are, without reading them. Returns how many. */
-    async survey() {
-      const [list, keys] = await Promise.all([
-        storage.load(LIST_KEY).catch(() => loseTrackOfOrder(null)),
-        storage.keys().catch(() => loseTrackOfOrder([])),
-      ]);
-      listed = [...new Set(readPageIds(list))];
-      unlisted = keys
-        .filter((key) => key.startsWith(PAGE_PREFIX))
-        .map((key) => key.slice(PAGE_PREFIX.length))
-        .filter((id) => !listed.includes(id));
-      return listed.length + unlisted.length;
+    unreadCount: () => idsThatAre('unread').length,
+
+    /** Finds out which pages there are, without reading them. Either source will do for a start. */
+    async findPages() {
+      if (areAllFound) return;
+      const sources = await Promise.allSettled([storage.load(LIST_KEY), storage.keys()]);
+      const [list, keys] = sources.map(({ value }) => value);
+      if (list !== undefined) listed = [...new Set(readPageIds(list))];
+      for (const id of [...listed, ...idsIn(keys ?? [])]) {
+        if (!statuses.has(id)) statuses.set(id, 'unread');
+      }
+      areAllFound = sources.every(({ status }) => status === 'fulfilled');
+      if (!areAllFound) throw new Error('Some pages may not have been found');
     },
 
-    async load() {
-      const { pages, gone } = await readPages();
-      const dateOf = (id) => pages.get(id)?.createdAt ?? 0;
-      unlisted.sort((a, b) => dateOf(a) - dateOf(b));
-      const storedIds = [...listed, ...unlisted].filter((id) => !gone.has(id));
-      order = [...storedIds, ...order];
-      if (isOrderKnown) savedList = writePageIds(listed);
-      pages.forEach(({ id }) => written.set(id, true));
-      toy.receivePages(storedIds.flatMap((id) => pages.get(id) ?? []));
+    async readPages() {
+      const unread = idsThatAre('unread');
+      if (unread.length === 0) return;
+      const found = [];
+      let sliceEndsAt = 0;
+      for (const id of unread) {
+        if (clock.now() >= sliceEndsAt) {
+          await new Promise((resolve) => clock.after(0, resolve));
+          sliceEndsAt = clock.now() + SLICE_MS;
+        }
+        const page = await readOne(id)
+          .catch(() => readOne(id))
+          .catch(() => undefined);
+        if (page) found.push(page);
+      }
+      found.forEach(({ id }) => statuses.set(id, 'saved'));
+      const isNew = (page) => !toyPages().some(({ id }) => id === page.id);
+      const added = found.filter(isNew);
+      if (added.length > 0 || toy.store.getState().unreadPageCount > 0) {
+        toy.receivePages(inOrder([...added, ...toyPages()]));
+      }
+      if (idsThatAre('unread').length > 0) throw new Error('Some pages could not be read');
     },
 
-    /** The writes that would bring storage up to date. Removals come first, to make room. */
-    chores() {
-      const { pages } = toy.store.getState();
-      const kept = new Set(pages.map(({ id }) => id));
-      return [
-        ...[...written.keys()].filter((id) => !kept.has(id)).map(removal),
-        ...pages.filter(({ id }) => !written.get(id)).map(saving),
-        writeList,
-      ];
+    async removePages() {
+      const kept = new Set(toyPages().map(({ id }) => id));
+      for (const id of idsThatAre('saved', 'unsaved').filter((other) => !kept.has(other))) {
+        await storage.remove(keyOf(id));
+        statuses.delete(id);
+      }
+    },
+
+    /** Smallest first, up to the first failure: if that page finds no room, no other will. */
+    async writePages() {
+      const unsaved = toyPages().filter(({ id }) => statuses.get(id) !== 'saved');
+      for (const page of unsaved.sort(
+        (a, b) => a.packedSegments.length - b.packedSegments.length,
+      )) {
+        statuses.set(page.id, 'unsaved');
+        await storage.save(keyOf(page.id), writePage(page));
+        statuses.set(page.id, 'saved');
+      }
+    },
+
+    /** The list is left alone while the place of any page in it is unknown. */
+    async writeList() {
+      if (!areAllFound || idsThatAre('unread').some((id) => !listed.includes(id))) return;
+      const stillListed = listed.filter((id) => statuses.has(id));
+      const ids = [...new Set([...stillListed, ...toyPages().map(({ id }) => id)])];
+      if (writePageIds(ids) === writePageIds(listed)) return;
+      await storage.save(LIST_KEY, writePageIds(ids));
+      listed = ids;
     },
   };
 }

@@ -1,38 +1,58 @@
-// Loads the toy from storage, then saves it after every change. Writes go one at a time, so they
-// land in order, and each round does whatever is unsaved, so a failed write is retried by the next.
+// Loads the toy from storage, then saves it after every change. The work goes in rounds, one at a
+// time, so writes land in order. A round reads whatever is unread and writes whatever is unsaved,
+// so it also retries what an earlier one failed to do.
 
 import { createAlbumSaver } from './albumSaver';
 import { createFriendsSaver } from './friendsSaver';
 
-export async function startSaving({ toy, storage, clock }) {
+/** Runs every task, in order. Says whether all of them succeeded. */
+async function attempt(...tasks) {
+  let succeeded = true;
+  for (const task of tasks) await task().catch(() => (succeeded = false));
+  return succeeded;
+}
+
+/** Returns a function that stops saving. */
+export function startSaving({ toy, storage, clock }) {
   const friends = createFriendsSaver({ toy, storage });
   const album = createAlbumSaver({ toy, storage, clock });
-  let rounds = Promise.resolve();
+  let isStopped = false;
   let isRoundWaiting = false;
+
+  const unlessStopped = (task) => async () => isStopped || task();
+  const perform = (...tasks) => attempt(...tasks.map(unlessStopped));
+
+  // The buttons wait only for the friends and the count of pages. A failed read is tried again.
+  async function launch() {
+    await perform(friends.read, album.findPages, friends.read, album.findPages);
+    await perform(async () => toy.markLoaded(album.unreadCount()));
+  }
 
   async function doRound() {
     isRoundWaiting = false;
-    let failed = false;
-    for (const chore of [...album.chores(), ...friends.chores()]) {
-      await chore().catch(() => (failed = true));
-    }
-    toy.setSaveFailed(failed);
+    const reads = [friends.read, album.findPages, album.readPages];
+    const writes = [album.removePages, friends.write, album.writePages, album.writeList];
+    const succeeded = await perform(...reads, ...writes);
+    await perform(async () => toy.setStorageFailed(!succeeded));
   }
 
-  function save() {
+  let rounds = launch();
+
+  function requestRound() {
     if (isRoundWaiting) return;
     isRoundWaiting = true;
     rounds = rounds.then(doRound);
   }
 
-  // Friends that fail to load start untrained, and are read again before they are written.
-  const [pageCount] = await Promise.all([album.survey(), friends.load().catch(() => {})]);
-
-  toy.store.subscribe((state, before) => {
-    const changed = state.friends !== before.friends || state.pages !== before.pages;
-    const retries = state.saveFailed && state.held !== before.held;
-    if (changed || retries) save();
+  requestRound();
+  const unsubscribe = toy.store.subscribe((state, before) => {
+    const changed = (...keys) => keys.some((key) => state[key] !== before[key]);
+    const retries = state.storageFailed && changed('pressCount', 'foreground');
+    if (retries || changed('friends', 'pages')) requestRound();
   });
-  toy.open(pageCount);
-  await album.load();
+
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
 }

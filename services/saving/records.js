@@ -51,7 +51,7 @@ const Page = v.pipe(
     }),
   }),
   v.check(({ segments, finalTurtle }) => isPackedPicture(segments, finalTurtle)),
-  v.transform(({ version, ...page }) => page),
+  v.transform(({ version, segments, ...page }) => ({ ...page, packedSegments: segments })),
 );
 
 const jsonOr = (fallback, schema) =>
@@ -67,7 +67,8 @@ export function readFriends(text) {
 export const writeFriends = (friends) => JSON.stringify(FRIEND_IDS.map((id) => friends[id]));
 
 export const readPage = jsonOr(null, Page);
-export const writePage = (page) => JSON.stringify({ version: PAGE_VERSION, ...page });
+export const writePage = ({ packedSegments, ...page }) =>
+  JSON.stringify({ version: PAGE_VERSION, ...page, segments: packedSegments });
 
 export const readPageIds = jsonOr([], v.array(v.string()));
 export const writePageIds = (ids) => JSON.stringify(ids);

@@ -121,7 +121,7 @@ test('10. a saved picture survives a force-close and restores its certificates',
   await child.open();
   await child.openAlbum();
   expect(await child.label('album-view')).toBe('Picture 1 of 1');
-  await child.tap('page');
+  await child.tap('canvas');
   await expect(child.see('album-view')).toHaveCount(0);
   expect(await child.lines()).toEqual(picture);
   expect(await child.storedLesson('monkey')).toBe('2 step, color, right, step');
@@ -138,8 +138,10 @@ test('11. Album is red, and holding Rake removes the page once undo times out', 
     'rgb(220, 47, 47)',
   );
   await child.hold('rake');
+  await child.wait(2500);
   await expect(child.see('undo')).toBeVisible();
   expect(await child.stored('album')).toHaveLength(3);
+  await child.wait(200);
   await expect(child.see('album-view')).toHaveAccessibleName('Picture 2 of 2');
   expect(await child.stored('album')).toEqual(['p1', 'p2']);
 });

@@ -3,21 +3,18 @@
 import { BUTTONS, WINDOWS } from '../support/mashing';
 import { pagesOf, storedAlbum } from '../support/pictures';
 import { storedFriends } from '../support/programs';
-import { expect, test } from './support';
-
-const overlap = (a, b) =>
-  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+import { expect, overlap, test } from './support';
 
 async function expectSoundLayout(child, { width, height }, insets = {}) {
   const { left = 0, top = 0, right = 0, bottom = 0 } = insets;
-  const boxes = await Promise.all([...BUTTONS, 'info'].map((id) => child.see(id).boundingBox()));
-  const canvas = await child.see('canvas').boundingBox();
+  const boxes = await Promise.all([...BUTTONS, 'info'].map((id) => child.boxOf(id)));
+  const canvas = await child.boxOf('canvas');
   const isPhone = Math.min(width, height) < 600;
 
   for (const box of boxes) {
     expect(Math.min(box.width, box.height)).toBeGreaterThanOrEqual(isPhone ? 44 : 64);
-    expect(Math.min(box.x - left, width - right - box.x - box.width)).toBeGreaterThanOrEqual(0);
-    expect(Math.min(box.y - top, height - bottom - box.y - box.height)).toBeGreaterThanOrEqual(0);
+    expect(Math.min(box.x - left, width - right - box.x - box.width)).toBeGreaterThan(3.9);
+    expect(Math.min(box.y - top, height - bottom - box.y - box.height)).toBeGreaterThan(3.9);
     expect(boxes.filter((other) => overlap(box, other))).toEqual([box]);
   }
   const bars = boxes.slice(0, -1);
@@ -29,24 +26,74 @@ async function expectSoundLayout(child, { width, height }, insets = {}) {
 const expectNoWords = async (page) =>
   expect(await page.locator('body').textContent()).not.toMatch(/[\p{L}\p{N}]/u);
 
-for (const viewport of WINDOWS) {
+const contains = (outer, inner) =>
+  inner.left >= outer.left &&
+  inner.right <= outer.right &&
+  inner.top >= outer.top &&
+  inner.bottom <= outer.bottom;
+
+/** All 20 presses of a square lie inside a view, and clear of some buttons. */
+async function expectWholeSquare(child, testID, ...buttons) {
+  const canvas = await child.boxOf('canvas');
+  const corners = await Promise.all(buttons.map((id) => child.boxOf(id)));
+  const tiles = await child
+    .see(testID)
+    .locator('[role=img]')
+    .evaluateAll((all) => all.map((one) => one.getBoundingClientRect().toJSON()));
+  expect(tiles).toHaveLength(20);
+  expect(
+    tiles.filter((tile) => !contains(canvas, tile) || corners.some((box) => overlap(box, tile))),
+  ).toEqual([]);
+  expect(contains(canvas, await child.boxOf(testID))).toBe(true);
+}
+
+const SQUARE_BY_HAND = Array(4).fill('step, step, right, right, right').join(', ');
+
+for (const viewport of [...WINDOWS.slice(1), { width: 568, height: 320 }]) {
   test(`${viewport.width} × ${viewport.height} is well laid out and wordless`, async ({
     child,
     page,
   }) => {
     await page.setViewportSize(viewport);
-    await child.open({ ...storedAlbum(pagesOf(2)), ...storedFriends({ monkey: 'step' }) });
+    const friends = storedFriends({ owl: SQUARE_BY_HAND }).friends.replace(
+      '"trained"',
+      '"inSchool"',
+    );
+    await child.open({ ...storedAlbum(pagesOf(2)), friends });
     await expectSoundLayout(child, viewport);
 
-    await child.hold('owl');
-    await child.press('4 step, 3 monkey');
+    await child.press('step');
+    await expect(child.see('undo')).toBeVisible();
+    const [first] = await child.see('lesson-item').all();
+    expect(overlap(await first.boundingBox(), await child.boxOf('undo'))).toBe(false);
+    await child.tap('undo');
+    await expectWholeSquare(child, 'lesson', 'info');
     await expectNoWords(page);
     await child.hold('owl');
-    await expect(child.see('certificate')).toBeInViewport({ ratio: 0.99 });
+    await child.page.evaluate(() =>
+      document.getAnimations().forEach((one) => ((one.currentTime = 500), one.pause())),
+    );
+    await expectWholeSquare(child, 'certificate');
     await expectNoWords(page);
+    await child.tap('owl');
+    await expectWholeSquare(child, 'replay');
+    await expectNoWords(page);
+
     await child.openAlbum();
     await child.hold('rake');
-    await expect(child.see('undo')).toBeInViewport({ ratio: 1 });
+    await child.wait(700);
+    const [chip, rake, canvas] = await Promise.all(
+      ['undo', 'rake', 'canvas'].map((id) => child.boxOf(id)),
+    );
+    const middle = {
+      x: canvas.x + canvas.width * 0.4,
+      y: canvas.y,
+      width: canvas.width * 0.2,
+      height: canvas.height,
+    };
+    expect([contains(canvas, chip), overlap(chip, middle)]).toEqual([true, false]);
+    expect(chip.width).toBeGreaterThanOrEqual(2 * rake.width);
+    expect(Math.hypot(rake.x - chip.right, rake.y - chip.bottom)).toBeGreaterThan(3 * rake.width);
     await expectNoWords(page);
   });
 }
@@ -69,22 +116,19 @@ for (const [viewport, insets] of [
     await page.setViewportSize(viewport);
     await child.open();
     await child.cdp.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await expect(() => expectSoundLayout(child, viewport, insets)).toPass({ timeout: 5000 });
+    await expect(() => expectSoundLayout(child, viewport, insets)).toPass();
   });
 }
 
-test('the run, school and dice carry on across live resizes, at 480 units', async ({
-  child,
-  page,
-}) => {
+test('the run, school and dice carry on across live resizes, at 480 units', async ({ child }) => {
   await child.open(storedFriends({ monkey: 'step, right' }));
   await child.hold('owl');
   await child.setDice(36);
   await child.tap('monkey');
   await child.setDice(3);
   for (const viewport of WINDOWS) {
-    await page.setViewportSize(viewport);
-    await expect(() => expectSoundLayout(child, viewport)).toPass({ timeout: 5000 });
+    await child.resize(viewport);
+    await expectSoundLayout(child, viewport);
   }
   await child.watchUntilStill();
   expect([await child.label('owl'), await child.label('dice')]).toEqual([

@@ -1,9 +1,34 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
 
 import { isWrite } from '../support/memoryStorage';
-import { pagesOf, storedAlbum } from '../support/pictures';
-import { find, findAll, labelOn, renderApp } from './support/renderApp';
+import { linesOf, pagesOf, storedAlbum } from '../support/pictures';
+import {
+  animationOf,
+  deliver,
+  find,
+  findAll,
+  labelOn,
+  renderApp,
+  styleOf,
+  touch,
+} from './support/renderApp';
+
+/** Page n of these albums has n segments, so this is the number of the page that fills the view. */
+function pageInView() {
+  const items = findAll(/^__CAROUSEL_ITEM_/);
+  const item = items.find((one) => getAnimatedStyle(one).transform?.[0].translateX === 0);
+  return item && linesOf(item.findAllByType(Path).map(({ props }) => props)).length;
+}
+
+async function browsing(count) {
+  const app = await renderApp(storedAlbum(pagesOf(count)));
+  app.hold('album');
+  app.wait(100);
+  return app;
+}
 
 test('a saved picture comes back with its friends in a later launch', async () => {
   const app = await renderApp();
@@ -17,7 +42,7 @@ test('a saved picture comes back with its friends in a later launch', async () =
   const reopened = await renderApp(Object.fromEntries(app.storage.values));
   reopened.hold('album');
   expect(labelOn('album-view')).toBe('Picture 1 of 1');
-  reopened.tapPage(JSON.parse(app.storage.values.get('album'))[0]);
+  reopened.tapPage();
   expect([find('album-view'), labelOn('monkey')]).toEqual([null, 'Monkey, trained']);
   expect(reopened.lines()).toEqual(picture);
 });
@@ -77,4 +102,97 @@ test.each([
   let handled;
   act(() => (handled = [...listeners].map((listener) => listener())) && undefined);
   expect([handled, find(view), listeners.size]).toEqual([[true], null, 0]);
+});
+
+test('after swipes back to back and a nudge, each hold deletes the page in view', async () => {
+  const app = await browsing(8);
+  for (let swipe = 0; swipe < 5; swipe++) {
+    app.drag(300)();
+    app.wait(40);
+  }
+  const lift = app.drag(25);
+  app.wait(300);
+  lift();
+  for (const number of [3, 4]) {
+    app.wait(400);
+    expect(pageInView()).toBe(number);
+    app.hold('rake');
+    app.wait(3200);
+  }
+  await app.settle();
+  expect(JSON.parse(app.storage.values.get('album'))).toEqual(['p1', 'p2', 'p5', 'p6', 'p7', 'p8']);
+  expect([pageInView(), labelOn('album-view')]).toEqual([5, 'Picture 3 of 6']);
+});
+
+test('the pages come to rest after a cancelled touch, and after a turn of the device', async () => {
+  const app = await browsing(3);
+  app.drag(300);
+  app.wait(100);
+  expect(pageInView()).toBeUndefined();
+  touch('pager', 'cancel');
+  deliver();
+  app.wait(400);
+  expect(pageInView()).toBe(3);
+  app.drag(300)();
+  app.resize({ width: 768, height: 1024 });
+  app.wait(400);
+  expect(pageInView()).toBe(2);
+});
+
+test('a page wiggles, dims, and stays dim if its chip runs out during a drag', async () => {
+  const app = await browsing(2);
+  app.drag(300)();
+  app.wait(300);
+  app.hold('rake');
+  expect(animationOf('page', 'rotate')).toContain('3deg');
+  app.wait(700);
+  const lift = app.drag(60);
+  app.wait(3000);
+  expect([find('undo'), styleOf('page-shade').opacity]).toEqual([null, 0.55]);
+  lift();
+  app.wait(400);
+  expect([pageInView(), styleOf('page-shade').opacity]).toEqual([2, 0]);
+});
+
+test('no page is restored by a second finger, a resting one, or a tap meant for the chip', async () => {
+  const app = await browsing(3);
+  const lift = app.drag(300, 1);
+  app.tapPage();
+  lift();
+  app.wait(400);
+  app.down('pager', { x: 400, y: 300 });
+  app.wait(2000);
+  app.up('pager', { x: 400, y: 300 });
+  app.hold('rake');
+  app.wait(700);
+  app.tapPage();
+  app.wait(500);
+  app.tapPage();
+  app.wait(3000);
+  expect([labelOn('album-view'), app.lines()]).toEqual(['Picture 2 of 3', []]);
+});
+
+test('a tap beside the page restores nothing', async () => {
+  const app = await browsing(1);
+  app.tap('pager');
+  expect(find('album-view')).toBeTruthy();
+});
+
+test('in a long album, every swipe moves the bright dot', async () => {
+  const app = await browsing(20);
+  const brightDot = () => findAll(/dot$/).findIndex(({ props }) => props.testID === 'shown-dot');
+  const places = Array.from({ length: 19 }, () => (app.drag(300)(), brightDot()));
+  expect(places.filter((place, at) => place < 0 || place === places[at - 1])).toEqual([]);
+  expect(findAll(/dot$/)).toHaveLength(9);
+});
+
+test('the album is built unseen during the hold, and dropped if that turns out a tap', async () => {
+  const app = await renderApp(storedAlbum(pagesOf(1)));
+  app.down('album');
+  app.wait(200);
+  expect(find('page')).toBeNull();
+  app.wait(200);
+  expect([Boolean(find('page')), find('album-view'), find('pager')]).toEqual([true, null, null]);
+  app.up('album');
+  expect(find('page')).toBeNull();
 });

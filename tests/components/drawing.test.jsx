@@ -1,36 +1,52 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
 
 import App from '../../App';
 import { INKS } from '../../context/LookContext';
 import { headingOf, lengthOf } from '../support/pictures';
 import { SQUARE, storedFriends } from '../support/programs';
-import { find, findAll, labelOn, renderApp } from './support/renderApp';
+import {
+  animationOf,
+  deliver,
+  find,
+  findAll,
+  labelOn,
+  renderApp,
+  styleOf,
+  touch,
+  transformOf,
+} from './support/renderApp';
 
-const transformOf = (testID) => Object.assign({}, ...getAnimatedStyle(find(testID)).transform);
-const isShaking = (button) => Math.abs(transformOf(button).translateX) > 1;
+const isShaking = (button) => animationOf(button, 'translateX').includes('13%');
 
 test('a fresh app has an empty canvas, a centred turtle and untrained friends', async () => {
   const app = await renderApp();
   expect(app.lines()).toEqual([]);
-  expect(transformOf('turtle')).toEqual({ translateX: 0, translateY: 0, rotate: '0deg' });
+  expect(transformOf('turtle')).toEqual({ translateX: 0, translateY: 0, rotate: '0deg', scale: 1 });
   expect(screen.getAllByLabelText(/, untrained$/)).toHaveLength(5);
 });
 
 test('the line grows from the turtle over a tick, and then joins the ink', async () => {
   const app = await renderApp();
   app.tap('step');
-  app.wait(40);
-  const { scaleY, translateY } = transformOf('stroke');
-  expect(scaleY).toBeGreaterThan(0);
-  expect(scaleY).toBeLessThan(1);
-  expect(transformOf('turtle').translateY).toBeCloseTo(2 * translateY);
-  expect([app.isBusy(), app.lines().length]).toEqual([true, 0]);
-  app.wait(20);
+  const firstGrowth = styleOf('stroke-growth').animationName;
+  expect(animationOf('stroke-growth', 'scaleX')).toEqual([0.001, 1]);
+  expect(styleOf('turtle')).toMatchObject({
+    transitionProperty: 'transform',
+    transitionDuration: 60,
+  });
+  expect([app.isBusy(), app.lines().length, transformOf('turtle').translateY < 0]).toEqual([
+    true,
+    0,
+    true,
+  ]);
+  app.tap('step');
+  expect(styleOf('stroke-growth').animationName.cssText).not.toBe(firstGrowth.cssText);
+  app.wait(120);
   app.press('right, step');
-  expect(app.lines().map(headingOf)).toEqual([0, 30]);
+  expect(app.lines().map(headingOf)).toEqual([0, 0, 30]);
 });
 
 test('the turtle pivots the short way round', async () => {
@@ -72,11 +88,7 @@ test.each([
   const app = await renderApp(storedFriends({ monkey: SQUARE, elephant: 'monkey' }));
   app.hold('monkey');
   app.hold(button, ms);
-  const shaken = [20, 20, 20].flatMap((frameMs) => {
-    app.wait(frameMs);
-    return ['monkey', 'elephant', 'owl'].filter(isShaking);
-  });
-  expect(new Set(shaken)).toEqual(new Set([button]));
+  expect(['monkey', 'elephant', 'owl'].filter(isShaking)).toEqual([button]);
   expect([app.lines(), await app.storedLesson('monkey')]).toEqual([[], '']);
 });
 
@@ -111,6 +123,70 @@ test('a screen reader can tap and hold', async () => {
   perform('owl', 'longpress');
   expect(await app.storedLesson('owl')).toBe('step, left, color');
   expect(screen.getAllByRole('button')).toHaveLength(15);
+});
+
+test('the chip tells a screen reader what it would bring back, and brings it back', async () => {
+  const app = await renderApp(storedFriends({ monkey: 'step' }));
+  app.press('monkey, rake');
+  expect(styleOf('raked-ink').animationDuration).toBe(500);
+  app.teach('monkey', '');
+  app.hold('owl');
+  app.press('left');
+  const labels = [];
+  while (find('undo')) {
+    labels.push(labelOn('undo'));
+    app.tap('undo');
+  }
+  expect(labels).toEqual([
+    'Take back Rotate Left',
+    'Take Owl out of school',
+    'Bring back Monkey’s old lesson',
+    'Bring back the picture',
+  ]);
+  expect([app.lines().length, await app.storedLesson('monkey')]).toEqual([1, 'step']);
+});
+
+test.each([
+  [200, 'Monkey, trained'],
+  [1000, 'Monkey, in school'],
+])(
+  'a press of %i ms made while JavaScript is stalled is timed on the UI thread',
+  async (ms, label) => {
+    const app = await renderApp(storedFriends({ monkey: 'step' }));
+    const stall = (stallMs) => {
+      app.clock.stall(stallMs);
+      jest.setSystemTime(Date.now() + stallMs);
+    };
+    touch('monkey', 'down');
+    stall(ms);
+    touch('monkey', 'up');
+    stall(2000);
+    deliver();
+    expect(labelOn('monkey')).toBe(label);
+  },
+);
+
+test('the screen is kept awake while the turtle is busy in the drawing view, and only then', async () => {
+  const app = await renderApp();
+  const holds = async () => {
+    await app.settle();
+    return activateKeepAwakeAsync.mock.calls.length - deactivateKeepAwake.mock.calls.length;
+  };
+  expect(await holds()).toBe(0);
+  app.tap(...Array(10).fill('dice'), 'left');
+  expect(await holds()).toBe(1);
+  app.hold('album');
+  expect(await holds()).toBe(0);
+  app.tap('album');
+  expect(await holds()).toBe(1);
+  app.finish();
+  expect(await holds()).toBe(0);
+});
+
+test('the layout follows the safe area’s frame', async () => {
+  const app = await renderApp();
+  app.resize({ width: 500, height: 700 });
+  expect(styleOf('canvas').width).toBe(492);
 });
 
 test('the run pauses in the background', async () => {

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { LEFT_FLIPPER, RIGHT_FLIPPER } from '../../components/art/turtleArt';
 import { arrange } from '../../context/arrangement';
 import { INKS, PALETTES } from '../../context/LookContext';
 
@@ -25,19 +26,29 @@ test.each(Object.entries(PALETTES))(
   },
 );
 
-test('in any window, buttons are big enough, apart and on the screen', () => {
+test('blue and sky blue differ in lightness, and so do left and right', () => {
+  const colorOf = (wanted) => INKS.find(({ name }) => name === wanted).color;
+  expect(contrastOf(colorOf('blue'), colorOf('sky blue'))).toBeGreaterThan(2);
+  expect(contrastOf(LEFT_FLIPPER, RIGHT_FLIPPER)).toBeGreaterThan(3);
+});
+
+test('in any window, buttons are big enough, apart, and a margin inside the insets', () => {
   const side = fc.integer({ min: 320, max: 1600 });
+  const inset = fc.constantFrom(0, 24, 48);
+  const insetsOf = fc.record({ left: inset, top: inset, right: inset, bottom: inset });
   fc.assert(
-    fc.property(side, side, (width, height) => {
-      const { size, spots } = arrange({ width, height }, { left: 0, top: 0, right: 0, bottom: 0 });
+    fc.property(side, side, insetsOf, (width, height, insets) => {
+      const window = {
+        width: width + insets.left + insets.right,
+        height: height + insets.top + insets.bottom,
+      };
+      const { size, spots } = arrange(window, insets);
       const corners = Object.values(spots);
       const touches = (a, b) => Math.abs(a.left - b.left) < size && Math.abs(a.top - b.top) < size;
       expect(size).toBeGreaterThanOrEqual(Math.min(width, height) >= 600 ? 64 : 44);
       for (const corner of corners) {
-        const { left, top } = corner;
-        expect(
-          Math.min(left, top, width - left - size, height - top - size),
-        ).toBeGreaterThanOrEqual(0);
+        const [left, top] = [corner.left - insets.left, corner.top - insets.top];
+        expect(Math.min(left, top, width - left - size, height - top - size)).toBeGreaterThan(3.9);
         expect(corners.filter((other) => touches(corner, other))).toHaveLength(1);
       }
     }),

@@ -1,5 +1,4 @@
-import { FLASH_MS, unpackPage } from '../../engine/album';
-import { viewportOf } from '../../engine/viewport';
+import { FLASH_MS, pictureOf } from '../../engine/album';
 import { pagesOf } from '../support/pictures';
 import { playground } from '../support/playground';
 import { textOf } from '../support/programs';
@@ -7,17 +6,18 @@ import { textOf } from '../support/programs';
 describe('saving', () => {
   test('keeps the picture, the canvas, the certificates and the turtle', () => {
     const play = playground();
-    play.setPaper({ width: 960, height: 720 });
+    play.setCanvasSize({ width: 960, height: 720 });
     play.teach('monkey', 'step, color, right, step');
     play.tap('album');
     const { segments, friends, turtle, pages, flashing } = play.state;
     expect(flashing).toBe(true);
-    expect(pages.map(unpackPage)).toEqual([
+    expect(pictureOf(pages[0]).segments).toEqual(segments);
+    expect(pages).toEqual([
       {
         id: expect.any(String),
         createdAt: play.clock.date(),
-        segments,
-        canvasW: 640,
+        packedSegments: 'a1b',
+        canvasW: 480,
         canvasH: 480,
         certificates: {
           monkey: friends.monkey.program,
@@ -39,8 +39,8 @@ describe('saving', () => {
     play.tap('album');
     play.finish();
     play.press('left');
-    const page = unpackPage(play.state.pages[0]);
-    expect(page.segments).toHaveLength(3);
+    const [page] = play.state.pages;
+    expect(pictureOf(page).segments).toHaveLength(3);
     expect(textOf(page.certificates.owl)).toBe('12 step');
     expect(play.lessonOf('owl')).toBe('12 step, left');
     expect(play.state.segments).toHaveLength(12);
@@ -54,7 +54,7 @@ describe('saving', () => {
     play.touch('album', FLASH_MS);
     expect(play.state).toMatchObject({ pages: { length: 1 }, flashing: false });
     play.touch('album', 50);
-    expect(play.state.pages).toHaveLength(2);
+    expect(play.state).toMatchObject({ pages: { length: 2 }, shownPageId: play.pageIds[1] });
   });
 
   test('shakes on an empty canvas and on a full album', () => {
@@ -86,6 +86,28 @@ describe('album view', () => {
     expect(play.state).toMatchObject({ view: 'drawing', pages: [] });
   });
 
+  test('keeps the page being looked at when another arrives from storage', () => {
+    const pages = pagesOf(4);
+    const play = playground({ pages: pages.slice(0, 3) });
+    play.hold('album');
+    play.showPage('p2');
+    play.receivePages(pages);
+    expect(play.state.shownPageId).toBe('p2');
+  });
+
+  test('when empty, takes no page tap and no swipe, and shows pages that arrive', () => {
+    const play = playground();
+    play.hold('album');
+    play.tap('page');
+    play.onPage('down');
+    play.onPage('move', { x: 0 });
+    expect(play.state.turning).toBeNull();
+    play.onPage('up', { x: 0 });
+    expect(play.state).toMatchObject({ view: 'album', turning: null });
+    play.receivePages(pagesOf(2));
+    expect(play.state.shownPageId).toBe('p2');
+  });
+
   test('shakes the turtle buttons, the dice and the friends', () => {
     const play = playground({ lessons: { monkey: 'step' } });
     play.hold('album');
@@ -94,6 +116,8 @@ describe('album view', () => {
       expect(play.tap(button)).toEqual({ [button]: 'shake' });
     }
     expect(play.hold('monkey')).toEqual({ monkey: 'shake' });
+    play.touch('info', 3000);
+    expect([play.state.view, play.state.cues.info]).toEqual(['album', { kind: 'shake' }]);
     expect(play.state).toMatchObject({ turtle, friends, segmentCount: 0 });
   });
 });
@@ -101,17 +125,16 @@ describe('album view', () => {
 describe('tapping a page', () => {
   function restoredInPortrait() {
     const play = playground();
-    play.setPaper({ width: 960, height: 480 });
+    play.setCanvasSize({ width: 960, height: 480 });
     play.teach('monkey', 'color, size, right, step');
     play.setDice(6);
     const saved = { segments: [...play.state.segments], turtle: play.state.turtle };
     play.savePage();
-    play.setPaper({ width: 480, height: 960 });
+    play.setCanvasSize({ width: 480, height: 960 });
     play.teach('monkey', 'left');
     play.teach('mouse', 'step');
     play.hold('owl');
     play.start('36 step');
-    play.hold('album');
     play.restorePage(play.pageIds[0]);
     return { play, saved };
   }
@@ -133,18 +156,16 @@ describe('tapping a page', () => {
     expect(play.lessonOf('monkey')).toBe('color, size, right, step');
   });
 
-  test('zooms to fit the page until the next Rake', () => {
-    const { play } = restoredInPortrait();
-    const scale = () => viewportOf(play.state.paper, play.state.frame).scale;
-    play.press('step');
-    expect(scale()).toBe(0.5);
-    play.press('rake');
-    expect(scale()).toBe(1);
+  test('puts away a certificate that is showing', () => {
+    const play = playground({ pages: pagesOf(1) });
+    play.teach('owl', 'step');
+    play.restorePage('p1');
+    expect(play.state.certificate).toBeNull();
   });
 
   test('leaves the page as it was when the child draws on', () => {
     const { play, saved } = restoredInPortrait();
     play.press('6 step');
-    expect(unpackPage(play.state.pages[0]).segments).toEqual(saved.segments);
+    expect(pictureOf(play.state.pages[0]).segments).toEqual(saved.segments);
   });
 });

@@ -8,7 +8,7 @@ function browsing(pageId = 'p2', count = 3) {
   const play = playground({ pages: pagesOf(count) });
   play.press('step');
   play.hold('album');
-  play.showPage(pageId);
+  if (pageId) play.showPage(pageId);
   return play;
 }
 
@@ -32,6 +32,7 @@ test.each([
   expect(play.pageIds).toHaveLength(count);
   play.clock.advance(1);
   expect(play.pageIds).toEqual(left);
+  expect(play.state.deletion).toMatchObject({ phase: 'swept', wasShown: true });
   play.clock.advance(1000);
   expect(play.state).toMatchObject({ view: 'album', shownPageId, deletion: null, segmentCount: 1 });
 });
@@ -50,8 +51,8 @@ test.each([
   ['leaving by Album', (play) => play.tap('album')],
   ['leaving by Rake', (play) => play.touch('rake', 100)],
   ['leaving by the back button', (play) => play.backToDrawing()],
-  ['tapping the page', (play) => play.restorePage('p2')],
-  ['tapping another page', (play) => play.restorePage('p1')],
+  ['tapping the page', (play) => play.slide(0)],
+  ['tapping another page', (play) => (play.showPage('p1'), play.slide(0))],
   ['backgrounding', (play) => play.setForeground(false)],
 ])('%s keeps the page in its place', (_, interrupt) => {
   const play = withChipShowing();
@@ -74,7 +75,7 @@ test.each(['p1', 'p3'])('after a swipe to %s, the timeout leaves the child there
   play.showPage(pageId);
   play.clock.advance(1000);
   expect(play.pageIds).toEqual(['p1', 'p3']);
-  expect(play.state.shownPageId).toBe(pageId);
+  expect(play.state).toMatchObject({ shownPageId: pageId, deletion: { wasShown: false } });
 });
 
 test.each([
@@ -94,13 +95,14 @@ test('a hold on an empty album shakes Rake', () => {
 });
 
 test.each([
-  [349, 'drawing', 0],
-  [350, 'album', 1],
-  [699, 'album', 1],
-])('a Rake press of %i ms ends in the %s with %i lines', (ms, view, segmentCount) => {
+  [349, 'drawing', 0, undefined],
+  [350, 'album', 1, { kind: 'hint' }],
+  [699, 'album', 1, { kind: 'hint' }],
+])('a Rake press of %i ms ends in the %s with %i lines', (ms, view, segmentCount, cue) => {
   const play = browsing();
   play.touch('rake', ms);
   expect(play.state).toMatchObject({ view, segmentCount, deletion: null });
+  expect(play.state.cues.rake).toEqual(cue);
 });
 
 test('a Rake press does not carry over when another finger opens or closes the album', () => {
@@ -108,8 +110,66 @@ test('a Rake press does not carry over when another finger opens or closes the a
   play.down('rake');
   play.tap('album');
   play.up('rake');
+  play.clock.advance(600);
   play.down('album');
   play.clock.advance(100);
   play.touch('rake', 5000);
   expect(play.state).toMatchObject({ view: 'album', segmentCount: 1, deletion: null });
+});
+
+test('a hold is refused while stored pages are still being read', () => {
+  const play = browsing();
+  play.markLoaded(5);
+  expect(play.hold('rake')).toEqual({ rake: 'shake' });
+});
+
+test('a hold is refused during the wiggle, and while no page fills the view', () => {
+  const play = browsing();
+  play.hold('rake');
+  expect(play.hold('rake')).toEqual({ rake: 'shake' });
+  play.tap('undo');
+  play.onPage('down');
+  play.onPage('move', { x: 100 });
+  expect(play.hold('rake')).toEqual({ rake: 'shake' });
+  play.onPage('up', { x: 100 });
+  expect(play.hold('rake')).toEqual({ rake: 'shake' });
+  expect(play.state.deletion).toBeNull();
+});
+
+test('the chip does nothing once the page is swept', () => {
+  const play = withChipShowing();
+  play.clock.advance(1000);
+  play.tap('undo');
+  expect(play.state.deletion.phase).toBe('swept');
+});
+
+describe('reaching for the chip never restores a page', () => {
+  test('a tap on the page during the wiggle spares it, even with Rake still down', () => {
+    const play = browsing();
+    play.down('rake');
+    play.clock.advance(800);
+    play.slide(0);
+    expect(play.state).toMatchObject({ view: 'album', deletion: null });
+  });
+
+  test.each([
+    ['is tapped', (play) => play.tap('undo')],
+    ['runs out', (play) => play.clock.advance(1000)],
+  ])('for 1.5 seconds after it %s, page taps do nothing', (_, end) => {
+    const play = withChipShowing();
+    end(play);
+    play.clock.advance(1499);
+    play.slide(0, 1);
+    expect(play.state.view).toBe('album');
+    play.slide(0);
+    expect(play.state.view).toBe('drawing');
+  });
+
+  test('a later visit to the album starts afresh', () => {
+    const play = withChipShowing();
+    play.tap('undo');
+    play.tap('album');
+    play.restorePage('p3');
+    expect(play.state).toMatchObject({ view: 'drawing', segmentCount: 3 });
+  });
 });

@@ -1,9 +1,10 @@
+import { pagesOf } from '../support/pictures';
 import { playground } from '../support/playground';
 
 test('turtle buttons and the dice act on touch-down, once for each finger', () => {
   const play = playground();
   play.down('step');
-  play.down('step');
+  play.down('step', { id: 1 });
   play.down('dice');
   expect(play.state).toMatchObject({ segmentCount: 2, turtle: { diceCount: 2 } });
   play.clock.advance(5000);
@@ -51,7 +52,7 @@ test('a tap whose release is held up by a stall does not erase the lesson', () =
   play.down('monkey');
   play.clock.stall(1500);
   play.clock.advance(0);
-  play.up('monkey');
+  play.up('monkey', { at: 100 });
   expect(play.state).toMatchObject({ segmentCount: 1, friends: { monkey: { state: 'trained' } } });
 });
 
@@ -77,4 +78,164 @@ test('the reference opens only after three seconds, and takes no other press', (
   });
   play.touch('back', 0);
   expect(play.state.view).toBe('drawing');
+});
+
+test('a whole press, as a screen reader makes it, is refused where a finger’s would be', () => {
+  const play = playground();
+  expect(play.hold('step')).toEqual({ step: 'shake' });
+  expect(play.tap('back')).toEqual({ back: 'shake' });
+});
+
+test('presses made in the background do nothing', () => {
+  const play = playground();
+  play.setForeground(false);
+  play.touch('step', 0);
+  play.touch('owl', 700);
+  expect(play.state).toMatchObject({ segmentCount: 0, friends: { owl: { state: 'untrained' } } });
+});
+
+test('a held key, which repeats, is one press', () => {
+  const play = playground();
+  play.down('step');
+  play.down('step');
+  expect(play.state).toMatchObject({ segmentCount: 1, held: { step: true } });
+  expect(play.state.holding).toEqual({});
+});
+
+describe('each finger is timed by itself', () => {
+  /** Two fingers take turns, each down for 200 ms, and one is always down. */
+  function drum(play, button, taps) {
+    play.down(button, { id: 0 });
+    for (let tap = 1; tap < taps; tap++) {
+      play.clock.advance(100);
+      play.down(button, { id: tap % 2 });
+      play.clock.advance(50);
+      play.up(button, { id: 1 - (tap % 2) });
+    }
+    play.up(button, { id: (taps - 1) % 2 });
+  }
+
+  test('drumming on a friend replays it each time, and is no hold', () => {
+    const play = playground({ lessons: { monkey: 'step' } });
+    drum(play, 'monkey', 10);
+    play.finish();
+    expect(play.state).toMatchObject({
+      segmentCount: 10,
+      friends: { monkey: { state: 'trained' } },
+    });
+  });
+
+  test('drumming on the info icon does not open the gate', () => {
+    const play = playground();
+    drum(play, 'info', 40);
+    play.clock.advance(5000);
+    expect(play.state.view).toBe('drawing');
+  });
+
+  test('the ring follows the oldest finger that may still become a hold', () => {
+    const play = playground();
+    play.down('owl', { id: 0 });
+    play.clock.advance(100);
+    play.down('owl', { id: 1 });
+    expect(play.state.holding).toEqual({ owl: { from: 0, ms: 700 } });
+    play.up('owl', { id: 0 });
+    expect(play.state.holding).toEqual({ owl: { from: 100, ms: 700 } });
+    play.clock.advance(700);
+    expect([play.state.holding, play.state.held]).toEqual([{}, { owl: true }]);
+  });
+
+  test('two fingers held on one friend are one hold', () => {
+    const play = playground();
+    play.down('owl', { id: 0 });
+    play.clock.advance(100);
+    play.down('owl', { id: 1 });
+    play.clock.advance(2000);
+    [0, 1].forEach((id) => play.up('owl', { id }));
+    expect(play.state.friends.owl.state).toBe('inSchool');
+    expect(play.state.cues).toEqual({});
+  });
+
+  test.each([
+    [699, 'trained', 1],
+    [700, 'inSchool', 0],
+  ])('a press of %i ms that is heard of only after a stall is %s', (ms, state, segmentCount) => {
+    const play = playground({ lessons: { monkey: 'step' } });
+    play.clock.stall(2000);
+    play.down('monkey', { at: 100 });
+    play.clock.advance(10);
+    play.up('monkey', { at: 100 + ms });
+    expect(play.state).toMatchObject({ segmentCount, friends: { monkey: { state } } });
+  });
+
+  test('a hold whose landing is heard of late still takes 700 ms from the landing', () => {
+    const play = playground();
+    play.clock.stall(400);
+    play.down('owl', { at: 100 });
+    play.clock.advance(399);
+    expect(play.state.friends.owl.state).toBe('untrained');
+    play.clock.advance(1);
+    expect(play.state.friends.owl.state).toBe('inSchool');
+  });
+
+  test('a stall turns no quick Rake in the album into an abandoned delete', () => {
+    const play = playground({ pages: pagesOf(1) });
+    play.press('step');
+    play.hold('album');
+    play.down('rake');
+    play.clock.stall(1000);
+    play.up('rake', { at: play.clock.now() - 900 });
+    expect(play.state).toMatchObject({ view: 'drawing', segmentCount: 0 });
+  });
+});
+
+describe('a double tap that changes the view counts once', () => {
+  test.each([
+    [599, 0],
+    [600, 1],
+  ])('a touch on Album %i ms after leaving saves %i pages', (ms, length) => {
+    const play = playground();
+    play.press('step');
+    play.hold('album');
+    play.touch('album', 50);
+    play.clock.advance(ms);
+    play.touch('album', 50);
+    expect(play.state).toMatchObject({ view: 'drawing', pages: { length } });
+  });
+
+  test('a second touch that lingers is no hold either', () => {
+    const play = playground();
+    play.hold('album');
+    play.touch('album', 50);
+    play.touch('album', 1000);
+    expect(play.state.view).toBe('drawing');
+  });
+
+  test.each([
+    ['monkey', { x: 60, y: 70 }, 0],
+    ['step', { x: 60, y: 70 }, 0],
+    ['monkey', { x: 45, y: 90 }, 1],
+    ['monkey', { x: 95, y: 40 }, 1],
+  ])('after Back, %s at %j draws %i lines', (button, place, segmentCount) => {
+    const play = playground({ lessons: { monkey: 'step' } });
+    play.hold('info');
+    play.touch('back', 50, { x: 45, y: 40 });
+    play.touch(button, 50, place);
+    expect(play.state).toMatchObject({ view: 'drawing', segmentCount });
+  });
+
+  test('the second tap on a page does not take it back', () => {
+    const play = playground({ pages: pagesOf(3) });
+    play.press('step');
+    play.hold('album');
+    play.slide(0);
+    play.touch('undo', 50, { x: 240, y: 240 });
+    expect(play.state.segmentCount).toBe(3);
+  });
+
+  test('the hold that opens the album does not deaden the button', () => {
+    const play = playground();
+    play.touch('album', 700);
+    play.touch('album', 50);
+    expect(play.state.view).toBe('drawing');
+  });
 });

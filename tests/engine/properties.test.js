@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 
-import { FRIEND_IDS } from '../../engine/friends';
+import { pictureOf } from '../../engine/album';
+import { FRIEND_IDS, pupilOf } from '../../engine/friends';
 import { PRIMITIVES } from '../../engine/turtle';
 import { faultsIn, mash, playMash } from '../support/mashing';
 import { createMemoryStorage } from '../support/memoryStorage';
-import { joins } from '../support/pictures';
+import { joins, pagesOf, storedAlbum } from '../support/pictures';
 import { launch, playground } from '../support/playground';
-import { pressesOf } from '../support/programs';
+import { pressesOf, storedFriends } from '../support/programs';
 
 const lessonOf = (buttons) =>
   fc
@@ -43,6 +44,103 @@ test('a replay equals its presses made by hand from the same start', () => {
     }),
     { numRuns: 60 },
   );
+});
+
+test('a replay draws what its lesson drew, at any pace and with any take-backs', () => {
+  const button = fc.constantFrom(
+    ...PRIMITIVES,
+    'step',
+    'monkey',
+    'owl',
+    'dice',
+    'dice',
+    'undo',
+    'undo',
+  );
+  const presses = fc.array(fc.tuple(button, fc.constantFrom(0, 0, 30, 100, 500, 5000)), {
+    minLength: 10,
+    maxLength: 40,
+  });
+  fc.assert(
+    fc.property(presses, (timed) => {
+      const lessons = { monkey: '2 step, 3 right, color', owl: '2 monkey, size, left, step' };
+      const [taught, replayed] = [playground({ lessons }), playground()];
+      taught.hold('mouse');
+      taught.tap('step');
+      for (const [pressed, ms] of timed) {
+        if (pressed !== 'undo' || taught.state.friends.mouse.program.length > 1)
+          taught.tap(pressed);
+        taught.clock.advance(ms);
+      }
+      taught.hold('mouse');
+      taught.finish();
+      replayed.receiveFriends(taught.state.friends);
+      replayed.press('mouse');
+      expect(replayed.state.segments).toEqual(taught.state.segments);
+    }),
+  );
+});
+
+describe('after any acts that make offers', () => {
+  const acts = fc.array(
+    fc.oneof(
+      fc.record({
+        tap: fc.constantFrom('rake', 'undo', 'step', 'step', 'right', 'color', 'center', 'monkey'),
+      }),
+      fc.record({ enter: fc.constantFrom(...FRIEND_IDS) }),
+      fc.record({ restore: fc.constantFrom('p1', 'p2', 'p3') }),
+    ),
+    { maxLength: 40, size: 'max' },
+  );
+  const workOf = ({ segments, turtle, frame, friends }) => ({
+    segments: [...segments],
+    turtle,
+    frame,
+    friends,
+  });
+
+  async function playThrough(all, afterEach = () => {}) {
+    const stored = { ...storedAlbum(pagesOf(3)), ...storedFriends({ monkey: '6 step, left' }) };
+    const storage = createMemoryStorage(stored);
+    const play = await launch(storage);
+    play.press('color, 3 right, 12 step, monkey');
+    const first = workOf(play.state);
+    for (const { tap, enter, restore } of all) {
+      const isInSchool = pupilOf(play.state.friends) !== null;
+      if (restore) play.restorePage(restore);
+      if (enter && !isInSchool) play.hold(enter);
+      // Outside school, a press that draws is no offer, and would start the offers' last seconds.
+      if (tap && (isInSchool || tap === 'rake' || tap === 'undo')) play.tap(tap);
+      play.ticks(2);
+      await afterEach({ play, storage, tap });
+    }
+    return { play, first };
+  }
+
+  test('taking them all back gives the first ink, turtle, view and friends', () =>
+    fc.assert(
+      fc.asyncProperty(acts, async (all) => {
+        const { play, first } = await playThrough(all);
+        while (play.state.offers.length > 0) play.tap('undo');
+        expect(workOf(play.state)).toEqual(first);
+      }),
+    ));
+
+  test('a picture and friends that were taken back save and reopen whole', () =>
+    fc.assert(
+      fc.asyncProperty(acts, async (all) => {
+        await playThrough(all, async ({ play, storage, tap }) => {
+          if (tap !== 'undo' || play.state.segmentCount === 0) return;
+          const { segments, friends } = workOf(play.state);
+          play.savePage();
+          await play.settle();
+          const { state: reopened } = await launch(storage);
+          expect(pictureOf(reopened.pages.at(-1)).segments).toEqual(segments);
+          expect(reopened.friends).toEqual(friends);
+        });
+      }),
+      { numRuns: 40 },
+    ));
 });
 
 test('no cycle is ever stored, and at most one friend is in school', async () => {
@@ -99,10 +197,15 @@ test('lines join, except after Center, however presses and ticks interleave', ()
 test('20,000 random presses, holds and resizes leave nothing stuck and storage valid', async () => {
   const storage = createMemoryStorage();
   const play = await launch(storage);
-  const hands = { ...play, wait: play.clock.advance, resize: play.setPaper };
+  const hands = {
+    down: play.down,
+    up: play.up,
+    wait: play.clock.advance,
+    resize: play.setCanvasSize,
+  };
   const resting = new Set();
   for (const action of fc.sample(mash, 20_000)) await playMash(hands, resting, action);
-  resting.forEach(play.up);
+  resting.forEach((button) => play.up(button));
   play.backToDrawing();
   play.finish();
   play.clock.advance(5000);
@@ -112,7 +215,7 @@ test('20,000 random presses, holds and resizes leave nothing stuck and storage v
     deletion: null,
     certificate: null,
     flashing: false,
-    saveFailed: false,
+    storageFailed: false,
   });
   expect([play.state.held, play.clock.alarmCount()]).toEqual([{}, 0]);
   expect(faultsIn(JSON.parse(storage.values.get('friends')))).toEqual([]);

@@ -21,9 +21,23 @@ test('a lesson is drawn as it is recorded, one command for each press', () => {
 test('a graduate shows its certificate for a while', () => {
   const play = playground();
   play.teach('owl', 'step');
-  expect(play.state.certificate).toBe(play.state.friends.owl);
+  expect(play.state.certificate).toBe('owl');
+  expect(play.state.cues.owl).toEqual({ kind: 'hop' });
   play.clock.advance(CERTIFICATE_MS);
   expect(play.state.certificate).toBeNull();
+});
+
+test.each([
+  ['a turtle button', (play) => play.tap('left'), null],
+  ['a replay', (play) => play.tap('owl'), null],
+  ['school', (play) => play.hold('mouse'), null],
+  ['the dice', (play) => play.tap('dice'), 'owl'],
+  ['a refused press', (play) => play.tap('mouse'), 'owl'],
+])('the certificate leaves only for what draws or teaches: %s', (_, act, certificate) => {
+  const play = playground();
+  play.teach('owl', 'step');
+  act(play);
+  expect(play.state.certificate).toBe(certificate);
 });
 
 test('entering school empties the lesson, and an empty lesson earns no certificate', () => {
@@ -82,22 +96,44 @@ test('entering school stops the run and keeps the picture; leaving lets it finis
   expect(play.state.segments).toHaveLength(9);
 });
 
-test('a lesson keeps presses in order, though a live one lands mid-figure', () => {
-  const play = playground({ lessons: { monkey: '2 step' } });
-  play.hold('owl');
-  play.tap('monkey');
+test('a turtle button first completes what is being drawn, so the replay matches', () => {
+  const play = playground({ lessons: { monkey: '2 step, 3 right' } });
+  play.hold('elephant');
+  play.start('4 monkey');
+  play.clock.advance(500);
   play.tap('right');
-  play.finish();
-  expect(play.state.segments.map(headingOf)).toEqual([0, 30]);
-  expect(play.lessonOf('owl')).toBe('monkey, right');
+  expect(play.state.turtle).toMatchObject({ x: 0, y: 0, headingDeg: 30 });
+  const taught = play.state.segments.map(headingOf);
+  expect(taught).toEqual([0, 0, 90, 90, 180, 180, 270, 270]);
+  play.hold('elephant');
+  play.press('rake, elephant');
+  expect(play.state.segments.map(headingOf)).toEqual(taught);
 });
 
-test('an untrained friend draws and records nothing, keeps the dice and hints', () => {
+test('a friend tapped in school waits its turn, as it does outside', () => {
+  const play = playground({ lessons: { monkey: '6 step' } });
+  play.hold('owl');
+  play.tap('monkey');
+  play.tap('monkey');
+  expect([play.state.segmentCount, play.finish()]).toEqual([1, 12]);
+});
+
+test('an untrained friend keeps the dice; it hints at holding, or shakes if it cannot be held', () => {
   const play = playground();
-  play.hold('monkey');
   expect(play.start('4 owl')).toEqual({ owl: 'hint' });
+  play.hold('monkey');
+  expect(play.start('4 owl')).toEqual({ owl: 'shake' });
   expect(play.state).toMatchObject({ busy: false, turtle: { diceCount: 4 } });
   expect(play.lessonOf('monkey')).toBe('');
+});
+
+test('a friend that is left with nothing to do keeps the dice, and points to the emptied one', () => {
+  const play = playground({ lessons: { monkey: 'step', owl: 'monkey', mouse: 'owl' } });
+  play.teach('monkey', '');
+  expect(play.start('4 mouse')).toEqual({ mouse: 'shake', monkey: 'beckon' });
+  play.hold('hamster');
+  expect(play.start('4 mouse')).toEqual({ mouse: 'shake', monkey: 'beckon' });
+  expect([play.lessonOf('hamster'), play.state.turtle.diceCount]).toEqual(['', 4]);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { DICE_COUNTS } from '../../engine/dice';
 import { FRIEND_IDS } from '../../engine/friends';
-import { isTurtleLost, viewportOf } from '../../engine/viewport';
+import { isTurtleLost } from '../../engine/viewport';
 import { headingOf, lengthOf } from '../support/pictures';
 import { playground } from '../support/playground';
 
@@ -56,19 +56,12 @@ describe('the turtle', () => {
 });
 
 describe('the canvas', () => {
-  test.each([
-    [960, 720, { scale: 1.5, width: 640, height: 480 }],
-    [240, 500, { scale: 0.5, width: 480, height: 1000 }],
-  ])('of %i × %i shows 480 units on its shorter side', (width, height, viewport) => {
-    expect(viewportOf({ width, height })).toEqual(viewport);
-  });
-
   test('can be resized while the picture, run, school and dice carry on', () => {
     const play = playground();
     play.hold('owl');
     play.start('6 step');
     play.setDice(4);
-    play.setPaper({ width: 300, height: 900 });
+    play.setCanvasSize({ width: 300, height: 900 });
     play.finish();
     expect(play.state.segments).toHaveLength(6);
     expect(play.state.friends.owl.state).toBe('inSchool');

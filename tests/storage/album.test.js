@@ -1,7 +1,9 @@
 import appJson from '../../app.json';
-import { unpackPage } from '../../engine/album';
+import { pictureOf } from '../../engine/album';
 import { perFriend } from '../../engine/friends';
 import { MAX_LESSON_COMMANDS, MAX_PAGES, MAX_SEGMENTS } from '../../engine/limits';
+import { packSegments } from '../../engine/packing';
+import { startSaving } from '../../services/saving';
 import { writePage } from '../../services/saving/records';
 import { createAndroidStorage, createMemoryStorage, MEGABYTE } from '../support/memoryStorage';
 import { pageOf, pagesOf, scribble, storedAlbum } from '../support/pictures';
@@ -119,7 +121,6 @@ test('a cyclic certificate cannot hang the app', async () => {
   const play = await launch(
     createMemoryStorage(storedAlbum([pageOf('p', scribble(1), { lessons })])),
   );
-  play.hold('album');
   play.restorePage('p');
   play.teach('mouse', 'monkey');
   expect(play.state).toMatchObject({ busy: false, segmentCount: 1 + 20_000 });
@@ -133,14 +134,13 @@ describe('on Android', () => {
     const picture = scribble(20_000 - 1, { colorEvery: 1 });
     await storage.save('album:seed', writePage(pageOf('seed', picture)));
     const play = await launch(storage);
-    play.hold('album');
     play.restorePage('seed');
     while (play.pageIds.length < MAX_PAGES) await addPage(play);
 
     const { pages } = (await launch(storage)).state;
-    expect(play.state.saveFailed).toBe(false);
+    expect(play.state.storageFailed).toBe(false);
     expect(pages).toEqual(play.state.pages);
-    expect(unpackPage(pages.at(-1)).segments).toEqual(play.state.segments);
+    expect(pictureOf(pages.at(-1)).segments).toEqual(play.state.segments);
   });
 
   test('the largest possible page can be read, and 200 of them fit under the cap', () => {
@@ -148,7 +148,7 @@ describe('on Android', () => {
     const longest = { id, kind: 'call', friend: 'elephant', repeat: 36 };
     const { length } = writePage({
       ...pageOf(id, scribble(1)),
-      segments: '.7a'.repeat(MAX_SEGMENTS),
+      packedSegments: '.7a'.repeat(MAX_SEGMENTS),
       certificates: perFriend(() => Array(MAX_LESSON_COMMANDS).fill(longest)),
     });
     expect(length).toBeLessThan(2 * MEGABYTE);
@@ -159,16 +159,163 @@ describe('on Android', () => {
     const storage = createAndroidStorage(0.025);
     await storage.save('album:big', writePage(pageOf('big', scribble(15_000))));
     const play = await launch(storage);
-    play.hold('album');
     play.restorePage('big');
     const id = await addPage(play);
-    expect(play.state.saveFailed).toBe(true);
+    expect(play.state.storageFailed).toBe(true);
     play.hold('album');
     play.showPage('big');
     play.hold('rake');
     play.clock.advance(2600);
     await play.settle();
-    expect(play.state.saveFailed).toBe(false);
+    expect(play.state.storageFailed).toBe(false);
     expect((await launch(storage)).pageIds).toEqual([id]);
   });
+});
+
+describe('a read that fails', () => {
+  const FAILURES = [
+    ['the list', (operation, key) => operation === 'load' && key === 'album', ['p1', 'p2', 'p3']],
+    ['the keys', (operation) => operation === 'keys', ['p1', 'p2', 'p3']],
+    ['a page', (operation, key) => operation === 'load' && key === 'album:p2', ['p1', 'p3']],
+    ['everything', (operation) => operation === 'load' || operation === 'keys', []],
+  ];
+
+  test.each(FAILURES.slice(0, 3))('once, on %s, is tried again at once', async (_, rejects) => {
+    const storage = threePages();
+    let failures = 0;
+    storage.rejects = (...call) => rejects(...call) && failures++ === 0;
+    const play = await launch(storage);
+    expect([play.pageIds, play.state.storageFailed]).toEqual([['p1', 'p2', 'p3'], false]);
+  });
+
+  test.each(FAILURES)(
+    'on %s shows the warning until a press gets through',
+    async (_, rejects, ids) => {
+      const storage = threePages();
+      storage.rejects = rejects;
+      const play = await launch(storage);
+      expect([play.pageIds, play.state.storageFailed]).toEqual([ids, true]);
+      const id = await addPage(play);
+      storage.rejects = () => false;
+      play.tap('left');
+      await play.settle();
+      expect([play.pageIds, play.state.storageFailed]).toEqual([['p1', 'p2', 'p3', id], false]);
+      expect(listIn(storage)).toEqual(play.pageIds);
+    },
+  );
+
+  test('on a page that is missing from the list keeps that page’s place', async () => {
+    const storage = threePages();
+    storage.values.set('album', '["p1"]');
+    storage.rejects = (operation, key) => operation === 'load' && key === 'album:p2';
+    await launch(storage);
+    storage.rejects = () => false;
+    expect((await launch(storage)).pageIds).toEqual(['p1', 'p2', 'p3']);
+  });
+});
+
+test('the list outranks the pages’ dates, and a launch that changes nothing writes nothing', async () => {
+  const storage = createMemoryStorage({ ...storedAlbum(pagesOf(3)), other: 'text' });
+  storage.values.set('album', '["p3","p1","p2"]');
+  const calls = [];
+  storage.rejects = (operation, key) => void calls.push(`${operation} ${key}`);
+  const play = await launch(storage);
+  play.press('step');
+  await play.settle();
+  expect(play.pageIds).toEqual(['p3', 'p1', 'p2']);
+  expect(calls.filter((call) => !call.startsWith('keys'))).toEqual(
+    ['friends', 'album', 'album:p3', 'album:p1', 'album:p2'].map((key) => `load ${key}`),
+  );
+});
+
+test('a big album is read in slices, between which presses get through', async () => {
+  const storage = createMemoryStorage(storedAlbum(pagesOf(12)));
+  const play = beginLaunch(storage);
+  const turns = [0];
+  storage.rejects = (_, key) => {
+    if (!key?.startsWith('album:')) return;
+    play.clock.stall(2);
+    turns[turns.length - 1]++;
+  };
+  while (play.pageIds.length === 0) {
+    play.clock.advance(0);
+    await new Promise((resolve) => setImmediate(resolve));
+    turns.push(0);
+  }
+  expect(turns.filter(Boolean)).toEqual([4, 4, 4]);
+});
+
+describe('with storage full', () => {
+  async function withUnsavedPages() {
+    const storage = threePages();
+    const play = await launch(storage);
+    const writes = [];
+    storage.rejects = (operation, key) => operation === 'save' && writes.push(key);
+    for (let count = 0; count < 4; count++) await addPage(play);
+    writes.length = 0;
+    return { storage, play, writes };
+  }
+
+  test('a press tries one page, once', async () => {
+    const { play, writes } = await withUnsavedPages();
+    play.down('rake');
+    await play.settle();
+    play.up('rake');
+    await play.settle();
+    expect(writes).toEqual([`album:${play.pageIds[3]}`, 'album']);
+  });
+
+  test('leaving the app tries everything again', async () => {
+    const { storage, play } = await withUnsavedPages();
+    storage.rejects = () => false;
+    play.setForeground(false);
+    await play.settle();
+    expect((await launch(storage)).pageIds).toEqual(play.pageIds);
+  });
+
+  test('a small page that fits is not held up by a big one', async () => {
+    const storage = createMemoryStorage();
+    storage.rejects = (operation, _, value) => operation === 'save' && value.includes('aaa');
+    const play = await launch(storage);
+    play.press('6 step');
+    await addPage(play);
+    play.press('rake');
+    const id = await addPage(play);
+    expect([play.state.storageFailed, (await launch(storage)).pageIds]).toEqual([true, [id]]);
+  });
+});
+
+describe('saving', () => {
+  test('can be stopped, even while it is still loading', async () => {
+    const storage = threePages();
+    storage.values.delete('album');
+    const early = beginLaunch(storage);
+    early.stopSaving();
+    await early.settle();
+    expect([early.state.loaded, storage.values.has('album')]).toEqual([false, false]);
+
+    const play = await launch(storage);
+    play.stopSaving();
+    await addPage(play);
+    expect(listIn(storage)).toHaveLength(3);
+  });
+
+  test('started again, as under Fast Refresh, doubles nothing', async () => {
+    const storage = threePages();
+    const play = await launch(storage);
+    play.stopSaving();
+    startSaving({ toy: play, storage, clock: play.clock });
+    await play.settle();
+    const id = await addPage(play);
+    expect([play.pageIds, listIn(storage)]).toEqual(Array(2).fill(['p1', 'p2', 'p3', id]));
+  });
+});
+
+test.each([
+  ['a gap along', { x1: 10, y1: 0, x2: 10, y2: -40, colorIndex: 0 }],
+  ['a gap down', { x1: 0, y1: 10, x2: 0, y2: -30, colorIndex: 0 }],
+  ['an unknown stride', { x1: 0, y1: 0, x2: 0, y2: -25, colorIndex: 0 }],
+  ['an unknown colour', { x1: 0, y1: 0, x2: 0, y2: -40, colorIndex: 8 }],
+])('packing %s throws, instead of making a page that would vanish', (_, segment) => {
+  expect(() => packSegments([segment])).toThrow('Cannot pack');
 });

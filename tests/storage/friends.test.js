@@ -79,7 +79,7 @@ test('friends that could not be read are not written over, and rejoin when they 
   play.teach('mouse', 'right');
   await play.settle();
   expect(storage.values.get('friends')).toBe(stored.friends);
-  expect(play.state.saveFailed).toBe(true);
+  expect(play.state.storageFailed).toBe(true);
 
   storage.rejects = () => false;
   play.teach('hamster', 'color');
@@ -91,7 +91,7 @@ test('friends that could not be read are not written over, and rejoin when they 
     'right',
     'color',
   ]);
-  expect(play.state).toMatchObject({ saveFailed: false, friends: reopened.state.friends });
+  expect(play.state).toMatchObject({ storageFailed: false, friends: reopened.state.friends });
 });
 
 test('after a failed write, any press retries everything unsaved', async () => {
@@ -101,12 +101,12 @@ test('after a failed write, any press retries everything unsaved', async () => {
   play.teach('monkey', 'step');
   play.savePage();
   await play.settle();
-  expect(play.state.saveFailed).toBe(true);
+  expect(play.state.storageFailed).toBe(true);
 
   storage.rejects = () => false;
   play.touch('left', 50);
   await play.settle();
-  expect(play.state.saveFailed).toBe(false);
+  expect(play.state.storageFailed).toBe(false);
   const { state: reopened } = await launch(storage);
   expect([reopened.friends, reopened.pages]).toEqual([play.state.friends, play.state.pages]);
 });
@@ -126,4 +126,97 @@ test('a slow write is not overtaken by a later one', async () => {
     await play.settle();
   }
   expect((await launch(storage)).lessonOf('monkey')).toBe('step, left');
+});
+
+test('what is taken back is stored again at once', async () => {
+  const stored = storedFriends(LESSONS);
+  const storage = createMemoryStorage(stored);
+  const play = await launch(storage);
+  play.hold('monkey');
+  await play.settle();
+  play.tap('undo');
+  await play.settle();
+  expect(JSON.parse(storage.values.get('friends'))).toEqual(JSON.parse(stored.friends));
+});
+
+describe('when the read of the friends fails', () => {
+  const failing = (operation, key) => operation === 'load' && key === 'friends';
+
+  async function unread(stored = storedFriends(LESSONS)) {
+    const storage = createMemoryStorage(stored);
+    storage.rejects = failing;
+    const play = await launch(storage);
+    async function recover() {
+      storage.rejects = () => false;
+      play.tap('dice');
+      await play.settle();
+      return launch(storage);
+    }
+    return { play, storage, recover };
+  }
+
+  test('once, it is tried again before any friend can be pressed', async () => {
+    const storage = createMemoryStorage(storedFriends(LESSONS));
+    let failures = 0;
+    storage.rejects = (...call) => failing(...call) && failures++ === 0;
+    const play = beginLaunch(storage);
+    const lessonsAtLoad = [];
+    play.store.subscribe(
+      ({ loaded }) => loaded,
+      () => lessonsAtLoad.push(play.lessonOf('monkey')),
+    );
+    await play.settle();
+    expect([lessonsAtLoad, play.state.storageFailed]).toEqual([[LESSONS.monkey], false]);
+  });
+
+  test('the warning shows until a press brings them in', async () => {
+    const { play, recover } = await unread();
+    expect(play.state.storageFailed).toBe(true);
+    await recover();
+    expect([play.lessonOf('owl'), play.state.storageFailed]).toEqual([LESSONS.owl, false]);
+    expect(play.state.offers).toEqual([]);
+  });
+
+  test('saving a page and tapping it erases no stored lesson, and nor does taking that back', async () => {
+    const { play, storage, recover } = await unread();
+    play.press('step');
+    play.savePage();
+    play.restorePage(play.pageIds[0]);
+    expect((await recover()).lessonOf('monkey')).toBe(LESSONS.monkey);
+    play.tap('undo');
+    await play.settle();
+    expect((await launch(storage)).lessonOf('monkey')).toBe(LESSONS.monkey);
+  });
+
+  test('a lesson taught meanwhile is stored, and the chip offers the one that it replaced', async () => {
+    const { play, recover } = await unread();
+    play.teach('monkey', 'left');
+    expect((await recover()).lessonOf('monkey')).toBe('left');
+    expect(play.state.offers).toMatchObject([{ act: 'load' }]);
+    play.tap('undo');
+    expect(play.lessonOf('monkey')).toBe(LESSONS.monkey);
+  });
+
+  test('a pupil stays in school, and the chip leads back to its stored lesson', async () => {
+    const { play, recover } = await unread();
+    play.hold('monkey');
+    await recover();
+    expect(play.state).toMatchObject({
+      friends: { monkey: { state: 'inSchool' } },
+      offers: [{ act: 'school' }],
+    });
+    play.tap('undo');
+    expect(play.lessonOf('monkey')).toBe(LESSONS.monkey);
+  });
+
+  test('a stored pupil does not displace the present one', async () => {
+    const friends = storedFriends(LESSONS).friends.replace('"trained"', '"inSchool"');
+    const { play, recover } = await unread({ friends });
+    play.hold('mouse');
+    await recover();
+    expect(play.state.friends).toMatchObject({
+      mouse: { state: 'inSchool' },
+      monkey: { state: 'trained' },
+    });
+  });
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { unpackPage } from '../../engine/album';
+import { pictureOf } from '../../engine/album';
 import { DICE_COUNTS } from '../../engine/dice';
 import { PRIMITIVES } from '../../engine/turtle';
 import { readFriends, readPage, writePage } from '../../services/saving/records';
@@ -31,8 +31,7 @@ test('any picture comes back bit for bit, also one restored and drawn on', async
 
         play = await launch(storage);
         const page = play.state.pages.at(-1);
-        expect(page.segments.length).toBeLessThanOrEqual(3 * segments.length);
-        play.hold('album');
+        expect(page.packedSegments.length).toBeLessThanOrEqual(3 * segments.length);
         play.restorePage(page.id);
         expect([play.state.segments, play.state.turtle]).toEqual([segments, turtle]);
       }
@@ -55,7 +54,7 @@ test('text with any one character changed reads as something sound, or as nothin
       };
       expect(Object.keys(readFriends(damage(friends)))).toHaveLength(5);
       const read = readPage(damage(page));
-      const numbers = read ? unpackPage(read).segments.flatMap(Object.values) : [];
+      const numbers = read ? pictureOf(read).segments.flatMap(Object.values) : [];
       expect(numbers.every(Number.isFinite)).toBe(true);
     }),
     { numRuns: 1000 },
@@ -80,10 +79,10 @@ describe('under random saves, deletes, undos, swipes, failures and kills', () =>
     }
     const ids = play.pageIds;
     play.hold('album');
-    play.showPage(ids[at % ids.length]);
+    if (ids.length > 0) play.showPage(ids[at % ids.length]);
     play.hold('rake');
     play.clock.advance(1000);
-    play.showPage(ids[swipeTo % ids.length]);
+    if (ids.length > 0) play.showPage(ids[swipeTo % ids.length]);
     if (undo) play.tap('undo');
     else timedOut.add(ids[at % ids.length]);
     play.clock.advance(2000);
@@ -112,8 +111,8 @@ describe('under random saves, deletes, undos, swipes, failures and kills', () =>
               .forEach((page) => made.set(page.id, page));
             for (const id of made.keys()) {
               // What the child was told, by the absence of the warning, counts as much as what landed.
-              const toldSaved = !play.state.saveFailed && play.pageIds.includes(id);
-              const toldErased = !play.state.saveFailed && before.includes(id) && !toldSaved;
+              const toldSaved = !play.state.storageFailed && play.pageIds.includes(id);
+              const toldErased = !play.state.storageFailed && before.includes(id) && !toldSaved;
               if (toldSaved || storage.values.has(`album:${id}`)) landed.add(id);
               if (toldErased || (timedOut.has(id) && !storage.values.has(`album:${id}`)))
                 erased.add(id);

@@ -1,7 +1,7 @@
 // Storage as released versions wrote it. Every later release must open these files whole, so never
 // edit one: add another when the format changes.
 
-import { unpackPage } from '../../engine/album';
+import { pictureOf } from '../../engine/album';
 import { FRIEND_IDS } from '../../engine/friends';
 import version1 from '../fixtures/storage-v1.json';
 import { createMemoryStorage } from '../support/memoryStorage';
@@ -26,7 +26,7 @@ test('format version 1 opens whole', async () => {
     ['untrained', ''],
   ]);
 
-  const pages = play.state.pages.map(unpackPage);
+  const pages = play.state.pages.map((page) => ({ ...page, ...pictureOf(page) }));
   expect(pages).toMatchObject([
     drawnBy('monkey, 12 elephant'),
     drawnBy('size, 12 elephant, 6 step, center, left, size, step'),

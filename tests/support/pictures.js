@@ -4,19 +4,49 @@ import { perFriend } from '../../engine/friends';
 import { packSegments } from '../../engine/packing';
 import { FRESH_TURTLE, perform } from '../../engine/turtle';
 import { writePage } from '../../services/saving/records';
-import { programOf } from './programs';
+import { pressesOf, programOf } from './programs';
+
+function walk(turtle, segments, kind) {
+  const done = perform(turtle, kind);
+  if (done.segment) segments.push(done.segment);
+  return done.turtle;
+}
+
+/** What some presses draw from a fresh start, with no limit. They may call on `lessons`. */
+export function drawnBy(text, lessons = {}) {
+  const segments = [];
+  let turtle = FRESH_TURTLE;
+  const follow = (presses) =>
+    pressesOf(presses).forEach(({ button, repeat }) => {
+      for (let pass = 0; pass < repeat; pass++) {
+        if (button in lessons) follow(lessons[button]);
+        else turtle = walk(turtle, segments, button);
+      }
+    });
+  follow(text);
+  return { segments, turtle };
+}
+
+/** Twelve squares in one colour: 96 segments. */
+export const flower = () =>
+  drawnBy('12 owl', { monkey: '2 step, 3 right', owl: '4 monkey, right' });
+
+/** Circles round a point, with a new colour for every step: 10,368 segments. */
+export const rosette = (circles = 432) =>
+  drawnBy(`${circles} owl`, { monkey: 'step, right, color', owl: '24 monkey, right' });
+
+/** Repeatable dice: each call gives a whole number below `sides`. */
+export function rollerFrom(seed) {
+  let random = seed;
+  return (sides) => (random = (random * 48271) % 2147483647) % sides;
+}
 
 /** A seeded random walk that stays on the canvas, changing colour every `colorEvery` steps. */
 export function scribble(length, { seed = 1, colorEvery = 50 } = {}) {
   const segments = [];
   let turtle = FRESH_TURTLE;
-  let random = seed;
-  const roll = (sides) => (random = (random * 48271) % 2147483647) % sides;
-  const move = (kind) => {
-    const done = perform(turtle, kind);
-    turtle = done.turtle;
-    if (done.segment) segments.push(done.segment);
-  };
+  const roll = rollerFrom(seed);
+  const move = (kind) => (turtle = walk(turtle, segments, kind));
   while (segments.length < length) {
     if (segments.length > 0 && segments.length % colorEvery === 0) move('color');
     if (Math.abs(turtle.x) > 280 || Math.abs(turtle.y) > 195) move('center');
@@ -32,7 +62,7 @@ export function pageOf(id, { segments, turtle }, { createdAt = 1, lessons = {} }
   return {
     id,
     createdAt,
-    segments: packSegments(segments),
+    packedSegments: packSegments(segments),
     canvasW: 680,
     canvasH: 480,
     certificates: perFriend((friend) => programOf(lessons[friend] ?? '')),

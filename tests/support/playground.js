@@ -1,6 +1,7 @@
 // A toy on a fake clock, with the moves that tests make on it.
 
-import { FLASH_MS } from '../../engine/album';
+import { FLASH_MS, shownIndexOf } from '../../engine/album';
+import { SLIDE_MS } from '../../engine/paging';
 import { TICK_MS } from '../../engine/runner';
 import { createToy } from '../../engine/toy';
 import { startSaving } from '../../services/saving';
@@ -11,9 +12,14 @@ let idCount = 0;
 export const newId = () => `id-${++idCount}`;
 
 function playWith(clock) {
-  const toy = createToy({ clock, newId });
+  const toy = createToy({ clock, newId, canvasSize: { width: 480, height: 480 } });
+  const touchNow = (touch) => ({ id: 0, x: NaN, y: NaN, at: clock.now(), ...touch });
   const play = {
-    clock,
+    // Fingers. `touch` may give an id, a place, and when it really happened.
+    down: (button, touch) => toy.down(button, touchNow(touch)),
+    up: (button, touch) => toy.up(button, touchNow(touch)),
+    onPage: (phase, touch) =>
+      toy.pageTouches[phase](touchNow({ x: 240, y: 240, isOnPage: true, ...touch })),
 
     get state() {
       return toy.store.getState();
@@ -64,10 +70,32 @@ function playWith(clock) {
     },
 
     /** A finger stays on the button for so long. */
-    touch(button, ms) {
-      toy.down(button);
+    touch(button, ms, touch) {
+      play.down(button, touch);
       clock.advance(ms);
-      toy.up(button);
+      play.up(button, touch);
+    },
+
+    /** A finger lands on the page, slides by `dx` in `ms`, and lifts. */
+    slide(dx, ms = 0, id = 0) {
+      play.onPage('down', { id });
+      play.onPage('move', { id, x: 240 + dx });
+      clock.advance(ms);
+      play.onPage('up', { id, x: 240 + dx });
+    },
+
+    /** Turns the album to a page, and lets it come to rest. */
+    showPage(pageId) {
+      const distance = play.pageIds.indexOf(pageId) - shownIndexOf(play.state);
+      for (let turns = Math.abs(distance); turns > 0; turns--) toy.turnPage(Math.sign(distance));
+      if (distance !== 0) clock.advance(SLIDE_MS);
+    },
+
+    /** Opens the album and taps a page. */
+    restorePage(pageId) {
+      toy.hold('album');
+      play.showPage(pageId);
+      toy.tap('page');
     },
 
     /** Lets storage finish what it is doing. */
@@ -78,14 +106,14 @@ function playWith(clock) {
       }
     },
   };
-  return Object.assign(play, toy);
+  return Object.setPrototypeOf(play, toy);
 }
 
 /** A loaded toy with no storage. */
 export function playground({ lessons, pages = [] } = {}) {
   const play = playWith(createFakeClock());
   if (lessons) play.receiveFriends(friendsKnowing(lessons));
-  play.open(0);
+  play.markLoaded(0);
   play.receivePages(pages);
   return play;
 }
@@ -93,7 +121,7 @@ export function playground({ lessons, pages = [] } = {}) {
 /** A toy that has begun to load from storage. */
 export function beginLaunch(storage, clock = createFakeClock()) {
   const play = playWith(clock);
-  startSaving({ toy: play, storage, clock });
+  play.stopSaving = startSaving({ toy: play, storage, clock });
   return play;
 }
 

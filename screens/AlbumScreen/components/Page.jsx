@@ -1,57 +1,61 @@
-// One page in the carousel. A tap brings its picture and friends back.
+// One page of the album. Being deleted, it wiggles, then sinks and dims, and comes back if spared.
 
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { animation, fades, transforms, transition } from '../../../components/motion';
 import { common } from '../../../components/shapes';
-import { gaps, radii, useLookStyles } from '../../../context/LookContext';
-import { useToy, useToyState } from '../../../context/ToyContext';
-import { useDeletionMotion } from '../hooks/useDeletionMotion';
+import { gaps, radii, useLook, useLookStyles } from '../../../context/LookContext';
+import { useToyState } from '../../../context/ToyContext';
+import { isChipShown, WIGGLE_MS } from '../../../engine/deletion';
 import { usePageBox } from '../hooks/usePageBox';
-import { Dimmer } from './Dimmer';
 import { PagePicture } from './PagePicture';
 
-const SLOWEST_TAP_MS = 3_600_000;
-const WOBBLE_PT = 30;
+const DIMMED = 0.55;
+const SUNK = 0.92;
 
-export const Page = memo(function Page({ page }) {
-  const toy = useToy();
+const WIGGLING = animation(
+  transforms('rotate', '0deg', '3deg', '-3deg', '3deg', '-3deg', '3deg', '-3deg', '0deg'),
+  WIGGLE_MS,
+);
+const OUTLINING = animation(fades(0, 1, 1, 1, 0), WIGGLE_MS);
+const SINKING = transition('transform');
+const DIMMING = transition('opacity');
+
+export const Page = memo(function Page({ page, testID = 'page' }) {
+  const { reducedMotion } = useLook();
   const styles = useLookStyles(stylesFor);
   const box = usePageBox();
-  const doom = useDeletionMotion(page.id);
+  const deletion = useToyState((state) => state.deletion?.page === page && state.deletion);
+  const isGone = useToyState(({ pages }) => !pages.includes(page));
   const isShown = useToyState(({ shownPageId }) => shownPageId === page.id);
   // The page in view is drawn first, and its neighbours after it.
-  const isInked = useDeferredValue(true, isShown);
+  const isInked = useDeferredValue(true, isShown || isGone);
 
-  const tap = useMemo(
-    () =>
-      Gesture.Tap()
-        .withTestId(`page-${page.id}`)
-        .runOnJS(true)
-        .maxDuration(SLOWEST_TAP_MS)
-        .maxDistance(WOBBLE_PT)
-        .onStart(() => toy.restorePage(page.id)),
-    [toy, page.id],
-  );
-
+  const isWiggling = deletion?.phase === 'wiggling';
+  const isDimmed = isGone || isChipShown(deletion);
+  const sunk = { transform: [{ scale: isDimmed && !reducedMotion ? SUNK : 1 }] };
   return (
-    <GestureDetector gesture={tap}>
-      <Animated.View testID="page" style={[styles.page, box, doom.body]}>
-        <PagePicture page={page} isInked={isInked} />
-        <Dimmer style={doom.shade} />
-        <Animated.View
-          testID="page-outline"
-          style={[common.overlay, styles.outline, doom.outline]}
-        />
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View
+      testID={testID}
+      style={[common.absolute, box, sunk, SINKING, isWiggling && !reducedMotion && WIGGLING]}
+    >
+      <PagePicture page={page} isInked={isInked} />
+      <Animated.View
+        testID="page-shade"
+        style={[common.overlay, styles.shade, { opacity: isDimmed ? DIMMED : 0 }, DIMMING]}
+      />
+      {isWiggling && (
+        <Animated.View testID="page-outline" style={[common.overlay, styles.outline, OUTLINING]} />
+      )}
+    </Animated.View>
   );
 });
 
 const stylesFor = (colors) =>
   StyleSheet.create({
-    page: { position: 'absolute' },
-    outline: { borderWidth: gaps.xs, borderColor: colors.red, borderRadius: radii.md },
+    // The page under the shade stays opaque, so that it hides its successor as it is swept away.
+    shade: { backgroundColor: colors.shelf, borderRadius: radii.md },
+    outline: { borderWidth: gaps.xs, borderColor: colors.red, borderRadius: radii.md, opacity: 0 },
   });

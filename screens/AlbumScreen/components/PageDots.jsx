@@ -1,21 +1,21 @@
-// A dot for each page. In a long album they are a window that slides with the page shown, and a
-// shrunken dot at either end means "more".
+// A dot for each page. A long album shows them a group at a time, so that every swipe moves the
+// bright dot, and a shrunken dot at either end means "more".
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { common, disc, square } from '../../../components/shapes';
-import { useLayout } from '../../../context/LayoutContext';
 import { gaps, useLook } from '../../../context/LookContext';
 import { usePageBox } from '../hooks/usePageBox';
 
 const MOST_DOTS = 9;
+const GROUP = MOST_DOTS - 2;
 
-export function PageDots({ count, index }) {
+export const PageDots = memo(function PageDots({ count, index }) {
   const { colors } = useLook();
-  const { canvas } = useLayout();
   const page = usePageBox();
   const length = Math.min(count, MOST_DOTS);
-  const first = Math.max(0, Math.min(index - Math.floor(length / 2), count - length));
+  const first = Math.max(0, Math.min(GROUP * Math.floor((index - 1) / GROUP), count - length));
   const last = first + length - 1;
 
   function dotFor(at) {
@@ -24,9 +24,8 @@ export function PageDots({ count, index }) {
     return { ...disc(meansMore ? gaps.xs / 2 : gaps.xs), opacity: 0.6 };
   }
 
-  const height = canvas.height - page.top - page.height;
   return (
-    <View style={[common.absolute, common.centred, styles.row, { height }]}>
+    <View style={[common.absolute, common.centred, styles.row, { top: page.top + page.height }]}>
       {Array.from({ length }, (_, n) => first + n).map((at) => (
         <View key={at} style={[square(gaps.md), common.centred]}>
           <View
@@ -37,7 +36,7 @@ export function PageDots({ count, index }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { left: 0, right: 0, bottom: 0, flexDirection: 'row' },

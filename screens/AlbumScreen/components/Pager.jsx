@@ -1,34 +1,47 @@
-// The album's pages. To a screen reader or a keyboard they are a single control, which keeps the
-// focus while pages come and go.
+// One surface over the album's pages takes every touch. To a screen reader or a keyboard it
+// is a single control, which keeps the focus while pages come and go.
 
-import { useRef } from 'react';
-import { View } from 'react-native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { assistiveProps } from '../../../components/assistive';
+import { useFingers } from '../../../components/useFingers';
 import { useToy } from '../../../context/ToyContext';
-import { usePaging } from '../hooks/usePaging';
-import { PageCarousel } from './PageCarousel';
+import { usePageBox } from '../hooks/usePageBox';
+
+const isWithin = ({ left, top, width, height }, { x, y }) =>
+  x >= left && x <= left + width && y >= top && y <= top + height;
+
+function usePageFingers() {
+  const { pageTouches } = useToy();
+  const box = usePageBox();
+  const listener = useMemo(
+    () => ({
+      ...pageTouches,
+      down: (touch, point) => pageTouches.down({ ...touch, isOnPage: isWithin(box, point) }),
+    }),
+    [pageTouches, box],
+  );
+  return useFingers('pager', listener);
+}
 
 export function Pager({ number }) {
   const toy = useToy();
-  const carousel = useRef(null);
-  const paging = usePaging();
+  const next = () => toy.turnPage(1);
+  const previous = () => toy.turnPage(-1);
 
-  const restore = () => toy.restorePage(toy.store.getState().shownPageId);
-  const next = () => carousel.current.next();
-  const previous = () => carousel.current.prev();
-
-  // The key starts the carousel afresh on the album's page after a deletion. Left to itself it
-  // would show a frame at its old offset before moving there.
   return (
     <View
       testID="pager"
       aria-label={`Bring back page ${number}`}
-      // eslint-disable-next-line react-hooks/refs -- the actions only run in event handlers
-      {...assistiveProps({ activate: restore, next, previous })}
+      {...assistiveProps({ activate: () => toy.tap('page'), next, previous })}
       onKeyDown={({ key }) => ({ ArrowRight: next, ArrowLeft: previous })[key]?.()}
+      style={StyleSheet.absoluteFill}
     >
-      <PageCarousel key={paging.data.length} ref={carousel} {...paging} />
+      <GestureDetector gesture={usePageFingers()}>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
     </View>
   );
 }

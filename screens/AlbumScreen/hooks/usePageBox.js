@@ -2,11 +2,11 @@
 
 import { useMemo } from 'react';
 
-import { useLayout } from '../../../context/LayoutContext';
 import { gaps } from '../../../context/LookContext';
+import { useToyState } from '../../../context/ToyContext';
 
 export function usePageBox() {
-  const { canvas } = useLayout();
+  const canvas = useToyState((state) => state.canvasSize);
   return useMemo(() => {
     const margin = Math.min(canvas.width, canvas.height) > 450 ? gaps.lg : gaps.sm;
     const foot = margin + gaps.md;

@@ -1,28 +1,28 @@
 // The flash of saving a picture: the paper goes white behind a camera, and fades back.
 
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { ControlPicture } from '../../../components/art/ControlPicture';
-import { useEntrance } from '../../../components/motion';
+import { animation, fades } from '../../../components/motion';
 import { common } from '../../../components/shapes';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLook } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { FLASH_MS } from '../../../engine/album';
 
-function Flash() {
+const FADING = animation(fades(1, 0), FLASH_MS, {
+  animationTimingFunction: 'ease-in',
+  animationFillMode: 'forwards',
+});
+
+export function CameraFlash() {
   const { colors, reducedMotion } = useLook();
   const { size } = useLayout();
-  const progress = useEntrance(FLASH_MS);
-  const fading = useAnimatedStyle(() => ({ opacity: 1 - progress.get() ** 2 }));
+  if (!useToyState((state) => state.flashing)) return null;
   const glare = !reducedMotion && { backgroundColor: colors.onAccent };
   return (
-    <Animated.View testID="flash" style={[common.overlay, common.centred, glare, fading]}>
+    <Animated.View testID="flash" style={[common.overlay, common.centred, glare, FADING]}>
       <ControlPicture name="album" size={size * 3} color={colors.onPaper} />
     </Animated.View>
   );
-}
-
-export function CameraFlash() {
-  return useToyState((state) => state.flashing) ? <Flash /> : null;
 }

@@ -1,6 +1,6 @@
-// The paper, and all that lies on it, clipped to its edge. None of it takes touches.
+// The paper, and all that lies on it, clipped to its edge. Only the turtle takes touches.
 
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { common } from '../../../components/shapes';
@@ -9,7 +9,10 @@ import { radii, useLookStyles } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { CameraFlash } from './CameraFlash';
 import { Classroom } from './Classroom';
-import { Ink } from './Ink';
+import { InkThroughTurtle } from './InkThroughTurtle';
+import { Pictures } from './Pictures';
+import { ReplayStrip } from './ReplayStrip';
+import { Stroke } from './Stroke';
 import { Turtle } from './Turtle';
 import { TurtlePointer } from './TurtlePointer';
 
@@ -17,8 +20,10 @@ function Paper({ children }) {
   const styles = useLookStyles(stylesFor);
   const { canvas } = useLayout();
   const busy = useToyState((state) => state.busy);
+  const [isInkUnfinished, setInkUnfinished] = useState(false);
   return (
-    <View testID="canvas" aria-busy={busy} style={[common.absolute, canvas, styles.paper]}>
+    <View testID="canvas" aria-busy={busy || isInkUnfinished} style={[styles.paper, canvas]}>
+      <Pictures onUnfinished={setInkUnfinished} />
       {children}
       <View style={[common.overlay, styles.edge]} />
     </View>
@@ -28,9 +33,11 @@ function Paper({ children }) {
 export const Canvas = memo(function Canvas() {
   return (
     <Paper>
-      <Ink />
+      <Stroke />
       <Classroom />
+      <ReplayStrip />
       <Turtle />
+      <InkThroughTurtle />
       <TurtlePointer />
       <CameraFlash />
     </Paper>
@@ -39,7 +46,13 @@ export const Canvas = memo(function Canvas() {
 
 const stylesFor = (colors) =>
   StyleSheet.create({
-    paper: { backgroundColor: colors.paper, borderRadius: radii.lg, overflow: 'hidden' },
+    paper: {
+      position: 'absolute',
+      pointerEvents: 'box-none',
+      backgroundColor: colors.paper,
+      borderRadius: radii.lg,
+      overflow: 'hidden',
+    },
     edge: {
       borderRadius: radii.lg,
       borderWidth: StyleSheet.hairlineWidth,

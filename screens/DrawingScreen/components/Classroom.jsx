@@ -2,52 +2,52 @@
 
 import { StyleSheet, View } from 'react-native';
 
-import { COMMAND_PITCH, CommandPicture } from '../../../components/art/CommandPicture';
 import { FriendPicture } from '../../../components/art/FriendPicture';
-import { Glyph } from '../../../components/art/Glyph';
 import { common, disc } from '../../../components/shapes';
 import { useLayout } from '../../../context/LayoutContext';
-import { gaps, radii, useLook, useLookStyles } from '../../../context/LookContext';
+import { gaps, radii, useLookStyles } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { pupilOf } from '../../../engine/friends';
+import { Lesson } from './Lesson';
 
-function Lesson({ pupil }) {
-  const { colors } = useLook();
-  const styles = useLookStyles(stylesFor);
-  const { canvas, size: buttonSize } = useLayout();
-  const size = Math.round(Math.max(32, buttonSize * 0.6));
-  const pitch = size * COMMAND_PITCH;
-  // The pupil heads the strip, and the info icon keeps the far corner.
-  const places = Math.floor((canvas.width - buttonSize - gaps.md - size) / pitch);
-  const isCut = pupil.program.length > places;
-  const shown = pupil.program.slice(-Math.max(1, isCut ? places - 1 : places));
-  return (
-    <View style={[common.overlay, styles.frame, { borderWidth: Math.round(buttonSize / 9) }]}>
-      <View testID="lesson" style={[styles.strip, { height: size * 1.4 }]}>
-        <View style={[disc(size), styles.pupil]}>
-          <FriendPicture id={pupil.id} state={pupil.state} size={size} />
-        </View>
-        {isCut && (
-          <View style={[common.centred, { width: pitch }]}>
-            <Glyph name="dots-horizontal" size={size * 0.8} color={colors.onPaper} />
-          </View>
-        )}
-        {shown.map((command) => (
-          <CommandPicture key={command.id} testID="lesson-item" command={command} size={size} />
-        ))}
-      </View>
-    </View>
-  );
-}
+// On a canvas narrower than this, the lesson needs the room of the pupil's picture.
+const WIDE_PT = 480;
 
 export function Classroom() {
+  const styles = useLookStyles(stylesFor);
+  const { canvas, size, tileSize } = useLayout();
   const pupil = useToyState(({ friends }) => friends[pupilOf(friends)]);
-  return pupil ? <Lesson pupil={pupil} /> : null;
+  if (!pupil) return null;
+
+  // The strip runs between the undo chip and the info icon.
+  const showsPupil = canvas.width >= WIDE_PT;
+  const start = size + gaps.xs + gaps.xs / 2;
+  const width = canvas.width - start - size - (showsPupil ? tileSize + gaps.xs : 0);
+  const strip = { paddingLeft: start, paddingTop: gaps.xs + (size - tileSize) / 2 };
+  return (
+    <View style={[common.overlay, common.ownLayer]}>
+      <View testID="lesson" style={[styles.strip, strip, { minHeight: size + gaps.sm }]}>
+        {showsPupil && (
+          <View style={[disc(tileSize), styles.pupil]}>
+            <FriendPicture id={pupil.id} state={pupil.state} size={tileSize} />
+          </View>
+        )}
+        <Lesson
+          program={pupil.program}
+          focus={pupil.program.at(-1)}
+          width={width}
+          tileSize={tileSize}
+          itemTestID="lesson-item"
+        />
+      </View>
+      <View style={[common.overlay, styles.frame, { borderWidth: Math.round(size / 12) }]} />
+    </View>
+  );
 }
 
 const stylesFor = (colors) =>
   StyleSheet.create({
     frame: { borderColor: colors.green, borderRadius: radii.lg },
-    strip: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.greenWash },
-    pupil: { marginHorizontal: gaps.xs, backgroundColor: colors.green },
+    strip: { flexDirection: 'row', gap: gaps.xs, backgroundColor: colors.greenWash },
+    pupil: { backgroundColor: colors.green },
   });

@@ -11,7 +11,7 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useLook } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { BarButton } from './BarButton';
-import { CenterButton, ColorButton, SizeButton, TurtleButton } from './TurtleButtons';
+import { TurtleButton } from './TurtleButton';
 
 /** A set dice is armed: amber, rimmed and tilted, as if in mid-roll. */
 function DiceButton() {
@@ -59,14 +59,14 @@ function AlbumButton() {
   const { colors } = useLook();
   const { size } = useLayout();
   const isOpen = useToyState(({ view }) => view === 'album');
-  const saveFailed = useToyState((state) => state.saveFailed);
+  const storageFailed = useToyState((state) => state.storageFailed);
   return (
     <BarButton
       id="album"
-      detail={[isOpen && 'open', saveFailed && 'saving failed'].filter(Boolean).join(', ')}
+      detail={[isOpen && 'open', storageFailed && 'saving failed'].filter(Boolean).join(', ')}
       tone={{ backgroundColor: isOpen ? colors.red : colors.quietButton }}
       ringColor={colors.red}
-      marks={saveFailed && <SaveWarning />}
+      marks={storageFailed && <SaveWarning />}
     >
       <ControlPicture
         name={isOpen ? 'openAlbum' : 'album'}
@@ -77,16 +77,23 @@ function AlbumButton() {
   );
 }
 
-export const ControlBar = memo(function ControlBar() {
+export const DrawingControls = memo(function DrawingControls() {
   return (
     <>
       <TurtleButton id="step" />
       <TurtleButton id="left" />
       <TurtleButton id="right" />
-      <ColorButton />
-      <SizeButton />
+      <TurtleButton id="color" />
+      <TurtleButton id="size" />
       <DiceButton />
-      <CenterButton />
+      <TurtleButton id="center" />
+    </>
+  );
+});
+
+export const RakeAndAlbum = memo(function RakeAndAlbum() {
+  return (
+    <>
       <RakeButton />
       <AlbumButton />
     </>

@@ -1,5 +1,7 @@
 // The small icon in the canvas's corner that opens the adults' reference when held.
 
+import { memo } from 'react';
+
 import { ControlPicture } from '../../../components/art/ControlPicture';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLook } from '../../../context/LookContext';
@@ -7,7 +9,7 @@ import { BarButton } from './BarButton';
 
 const BARE = { backgroundColor: 'transparent', borderWidth: 0 };
 
-export function InfoButton() {
+export const InfoButton = memo(function InfoButton() {
   const { colors } = useLook();
   const { size } = useLayout();
   const color = colors.faintOnPaper;
@@ -16,4 +18,4 @@ export function InfoButton() {
       <ControlPicture name="info" size={Math.max(34, size * 0.5)} color={color} />
     </BarButton>
   );
-}
+});

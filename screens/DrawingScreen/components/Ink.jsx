@@ -2,22 +2,21 @@
 // tail that grows with each step, a recent layer that takes the tail when it is full, and the
 // settled layer that takes the recent one. A step then costs the same on any picture.
 
-import { memo } from 'react';
-import { View } from 'react-native';
+import { memo, useEffect, useState } from 'react';
 
-import { Lines, Sheet } from '../../../components/ink/Lines';
-import { lineWidthAt } from '../../../components/ink/paths';
-import { common } from '../../../components/shapes';
+import { Paths, PlannedSheet, Sheet } from '../../../components/ink/Lines';
+import { colorRunsOf, lineWidthAt, pathsOf } from '../../../components/ink/paths';
+import { usePlannedInk } from '../../../components/ink/usePlannedInk';
+import { useViewport } from '../../../components/ink/useViewport';
 import { useToyState } from '../../../context/ToyContext';
-import { useViewport } from '../hooks/useViewport';
 
 export const TAIL_SEGMENTS = 16;
-export const RECENT_SEGMENTS = 512;
+export const RECENT_SEGMENTS = 256;
 
 const GRID_PT = 64;
 
 /** The part of the paper that some segments touch. Android repaints an Svg's whole area. */
-function boxAround(segments, paper, scale) {
+function boxAround(segments, size, scale) {
   const span = (values, extent) => {
     const toPoints = (units) => extent / 2 + units * scale;
     const margin = lineWidthAt(scale);
@@ -28,37 +27,55 @@ function boxAround(segments, paper, scale) {
   };
   const xs = segments.flatMap(({ x1, x2 }) => [x1, x2]);
   const ys = segments.flatMap(({ y1, y2 }) => [y1, y2]);
-  const [left, width] = span(xs, paper.width);
-  const [top, height] = span(ys, paper.height);
+  const [left, width] = span(xs, size.width);
+  const [top, height] = span(ys, size.height);
   return { left, top, width, height };
 }
 
-/** Lines in batches of a fixed size, so that a layer that grows builds only its new batch. */
-const Layer = memo(function Layer({ segments, from, to, batch, paper, scale }) {
+// The array changes in place, so these are also given their `newest` segment, for `memo` to compare.
+const stretchOf = (segments, from, to) => ({ segments, from, to, newest: segments[to - 1] });
+
+const Batch = memo(function Batch({ segments, from, to }) {
+  return <Paths paths={pathsOf(colorRunsOf(segments.slice(from, to)))} />;
+});
+
+/** Lines in batches of a tail's length, so that a layer that grows builds only its new batch. */
+const Layer = memo(function Layer({ segments, from, to, size, scale }) {
   if (from === to) return null;
-  const starts = Array.from({ length: Math.ceil((to - from) / batch) }, (_, n) => from + n * batch);
-  const box =
-    to - from < TAIL_SEGMENTS ? boxAround(segments.slice(from, to), paper, scale) : undefined;
+  const length = Math.ceil((to - from) / TAIL_SEGMENTS);
+  const starts = Array.from({ length }, (_, batch) => from + batch * TAIL_SEGMENTS);
+  const isTail = to - from < TAIL_SEGMENTS;
+  const box = isTail ? boxAround(segments.slice(from, to), size, scale) : undefined;
   return (
-    <Sheet paper={paper} scale={scale} box={box}>
+    <Sheet size={size} scale={scale} box={box}>
       {starts.map((start) => (
-        <Lines key={start} segments={segments} from={start} to={Math.min(start + batch, to)} />
+        <Batch key={start} {...stretchOf(segments, start, Math.min(start + TAIL_SEGMENTS, to))} />
       ))}
     </Sheet>
   );
 });
 
-export function Ink() {
-  const segments = useToyState((state) => state.segments);
-  const count = useToyState(({ segmentCount, stroke }) => segmentCount - (stroke ? 1 : 0));
-  const shared = { segments, ...useViewport() };
-  const recentFrom = count - (count % RECENT_SEGMENTS);
-  const tailFrom = count - (count % TAIL_SEGMENTS);
+/** `onUnfinished` hears whether a big picture is still being laid on the paper. */
+export function Ink({ segments, count, frame, onUnfinished }) {
+  const size = useToyState((state) => state.canvasSize);
+  const viewport = useViewport(size, frame);
+  // Lines that arrive all at once, from a page or a completed run, are settled all at once.
+  const [arrived, setArrived] = useState(count);
+  const toSettle = Math.max(count - (count % RECENT_SEGMENTS), arrived <= count ? arrived : 0);
+  const settled = usePlannedInk(segments, toSettle, viewport);
+  if (count - Math.max(arrived, settled.count) > 2 * RECENT_SEGMENTS) setArrived(count);
+  useEffect(() => onUnfinished?.(!settled.isWhole), [onUnfinished, settled.isWhole]);
+
+  // The recent layer keeps its lines until the settled one shows them.
+  const isHandingOver = settled.count < toSettle && toSettle - settled.count <= RECENT_SEGMENTS;
+  const recentFrom = isHandingOver ? settled.count : toSettle;
+  const tailFrom = count - ((count - recentFrom) % TAIL_SEGMENTS);
+  const paper = { size, scale: viewport.scale };
   return (
-    <View testID="ink" style={common.overlay}>
-      <Layer {...shared} from={0} to={recentFrom} batch={RECENT_SEGMENTS} />
-      <Layer {...shared} from={recentFrom} to={tailFrom} batch={TAIL_SEGMENTS} />
-      <Layer {...shared} from={tailFrom} to={count} batch={TAIL_SEGMENTS} />
-    </View>
+    <>
+      <PlannedSheet {...paper} blocks={settled.blocks} />
+      <Layer {...paper} {...stretchOf(segments, recentFrom, tailFrom)} />
+      <Layer {...paper} {...stretchOf(segments, tailFrom, count)} />
+    </>
   );
 }

@@ -2,31 +2,25 @@
 // for each tap that waits its turn.
 
 import { View } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { common, dotsPath, square } from '../../../components/shapes';
 import { useLayout } from '../../../context/LayoutContext';
 import { useLook } from '../../../context/LookContext';
-import { useToyChange } from '../../../context/ToyContext';
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+import { useToyState } from '../../../context/ToyContext';
 
 const MOST_WAITING_DOTS = 4;
-const NOTHING = 'M0 0';
 
-function pipsPath(loop) {
-  if (!loop) return NOTHING;
-  const radius = Math.min(7, 126 / loop.passes);
-  const points = Array.from({ length: loop.passesLeft }, (_, pass) => {
-    const angle = (2 * Math.PI * pass) / loop.passes;
+function pipsPath(passes, passesLeft) {
+  const radius = Math.min(7, 126 / passes);
+  const points = Array.from({ length: passesLeft }, (_, pass) => {
+    const angle = (2 * Math.PI * pass) / passes;
     return [50 + (49 - radius) * Math.sin(angle), 50 - (49 - radius) * Math.cos(angle)];
   });
   return dotsPath(points, radius);
 }
 
 function waitingPath(taps) {
-  if (!taps) return NOTHING;
   const length = Math.min(taps, MOST_WAITING_DOTS);
   return dotsPath(
     Array.from({ length }, (_, tap) => [11, 89 - 20 * tap]),
@@ -34,32 +28,29 @@ function waitingPath(taps) {
   );
 }
 
-function Dots({ select, draw, ...pathProps }) {
-  const d = useSharedValue(NOTHING);
-  const animatedProps = useAnimatedProps(() => ({ d: d.get() }));
-  useToyChange(select, (value) => d.set(draw(value)));
-  return <AnimatedPath animatedProps={animatedProps} {...pathProps} />;
-}
-
-export function RunMarks({ button, canWait }) {
+export function RunMarks({ button }) {
   const { colors } = useLook();
   const { size } = useLayout();
+  const passes = useToyState(({ spotlight }) => spotlight.loops[button]?.passes);
+  const passesLeft = useToyState(({ spotlight }) => spotlight.loops[button]?.passesLeft);
+  const waiting = useToyState(({ spotlight }) => spotlight.waiting[button]);
+  if (!passes && !waiting) return null;
   return (
     <View style={common.overlay}>
       <Svg viewBox="0 0 100 100" {...square(size)}>
-        <Dots
-          testID={`pips-${button}`}
-          select={({ spotlight }) => spotlight.loops[button]}
-          draw={pipsPath}
-          fill={colors.amber}
-          stroke={colors.amberEdge}
-          strokeWidth={1.5}
-        />
-        {canWait && (
-          <Dots
+        {passes && (
+          <Path
+            testID={`pips-${button}`}
+            d={pipsPath(passes, passesLeft)}
+            fill={colors.amber}
+            stroke={colors.amberEdge}
+            strokeWidth={1.5}
+          />
+        )}
+        {waiting && (
+          <Path
             testID={`waiting-${button}`}
-            select={({ spotlight }) => spotlight.waiting[button]}
-            draw={waitingPath}
+            d={waitingPath(waiting)}
             fill={colors.blue}
             stroke={colors.onAccent}
             strokeWidth={3}

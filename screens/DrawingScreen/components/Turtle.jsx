@@ -1,88 +1,88 @@
-// The turtle and the line growing from its tail. Both are plain views that only a transform
-// moves, so the frames of a tick redraw no Svg.
+// The turtle. It glides from pose to pose over a tick, paddles as it walks, and wriggles if touched.
 
-import { memo } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { TurtlePicture } from '../../../components/art/TurtlePicture';
-import { lineWidthAt } from '../../../components/ink/paths';
-import { common, square } from '../../../components/shapes';
-import { INKS } from '../../../context/LookContext';
-import { useToyState } from '../../../context/ToyContext';
-import { STEP_LENGTHS } from '../../../engine/turtle';
-import { viewportOf } from '../../../engine/viewport';
-import { useGlide } from '../hooks/useGlide';
-import { useViewport } from '../hooks/useViewport';
+import { fades, repeatable, transforms, transition } from '../../../components/motion';
+import { common, disc, square } from '../../../components/shapes';
+import { useFingers } from '../../../components/useFingers';
+import { INKS, useLook } from '../../../context/LookContext';
+import { useCue, useToyState } from '../../../context/ToyContext';
+import { PULSE } from '../../../engine/cues';
+import { TICK_MS } from '../../../engine/runner';
+import { turtleSizeOn } from '../../../engine/viewport';
+import { centredOn, useCanvas } from '../hooks/useCanvas';
 
-const TURTLE_UNITS = 54;
-const SMALLEST_TURTLE_PT = 42;
-const MOVER = [common.absolute, common.ownLayer, { alignItems: 'center' }];
+const GLIDING = transition('transform', TICK_MS, 'linear');
+const paddling = repeatable(transforms('rotate', '0deg', '16deg', '-16deg', '12deg', '0deg'), 600);
+const blinking = repeatable(fades(1, 0.4, 1), 600);
+const wriggling = repeatable(
+  [0, 16, -16, 10, 0].map((deg) => ({
+    transform: [{ rotate: `${deg}deg` }, { scale: deg === 0 ? 1 : 1.2 }],
+  })),
+  600,
+);
 
-const centredOn = (paper, { width, height }) => ({
-  width,
-  height,
-  left: (paper.width - width) / 2,
-  top: (paper.height - height) / 2,
+/** The heading as an angle that may pass 360°, so that the turtle always turns the short way. */
+function useUnwound(headingDeg) {
+  const [angle, setAngle] = useState(headingDeg);
+  const turn = ((((headingDeg - angle) % 360) + 540) % 360) - 180;
+  if (turn !== 0) setAngle(angle + turn);
+  return angle + turn;
+}
+
+const InkRing = memo(function InkRing({ size }) {
+  const borderColor = useToyState(({ turtle }) => INKS[turtle.colorIndex].color);
+  return <View style={[common.overlay, disc(size), { borderWidth: size * 0.055, borderColor }]} />;
 });
 
-const Stroke = memo(function Stroke({ glide, progress, paper, scale, color }) {
-  const box = { width: lineWidthAt(scale) * scale, height: STEP_LENGTHS.big * scale };
-  const growth = useAnimatedStyle(() => {
-    const { x, y, headingDeg, dx, dy } = glide.get();
-    const grown = progress.get();
-    return {
-      transform: [
-        { translateX: (x + (dx * grown) / 2) * scale },
-        { translateY: (y + (dy * grown) / 2) * scale },
-        { rotate: `${headingDeg}deg` },
-        { scaleY: (Math.hypot(dx, dy) * grown) / STEP_LENGTHS.big },
-      ],
-    };
-  });
+const Body = memo(function Body({ size }) {
+  const { reducedMotion } = useLook();
+  const step = useCue('step', PULSE);
+  const [touches, setTouches] = useState(0);
+  const listener = useMemo(() => ({ down: () => setTouches((count) => count + 1) }), []);
+  const reaction = touches > 0 && (reducedMotion ? blinking : wriggling)(touches);
+  const paddle = step && !reducedMotion && paddling(step.count);
   return (
-    <Animated.View testID="stroke" style={[MOVER, centredOn(paper, box), growth]}>
-      <View style={[box, { backgroundColor: color }]} />
-    </Animated.View>
+    <GestureDetector gesture={useFingers('turtle', listener)}>
+      <Animated.View testID="turtle-body" style={[square(size), reaction]}>
+        <InkRing size={size} />
+        <TurtlePicture size={size} flipperStyle={paddle} />
+      </Animated.View>
+    </GestureDetector>
   );
 });
 
 /** The view is centred on the pen, with the turtle in its upper half, so it pivots on its tail. */
-const Body = memo(function Body({ glide, progress, paper, scale, ink }) {
-  const size = Math.round(Math.max(TURTLE_UNITS * viewportOf(paper).scale, SMALLEST_TURTLE_PT));
-  const pose = useAnimatedStyle(() => {
-    const { x, y, headingDeg, dx, dy, turn } = glide.get();
-    const gone = progress.get();
-    return {
-      transform: [
-        { translateX: (x + dx * gone) * scale },
-        { translateY: (y + dy * gone) * scale },
-        { rotate: `${headingDeg + turn * gone}deg` },
-      ],
-    };
-  });
+export function Turtle() {
+  const { size: canvasSize, scale } = useCanvas();
+  const { x, y, headingDeg, colorIndex, stepSize } = useToyState((state) => state.turtle);
+  const fullSize = turtleSizeOn(canvasSize, 'big');
+  const ink = INKS[colorIndex];
+  const transform = [
+    { translateX: x * scale },
+    { translateY: y * scale },
+    { rotate: `${useUnwound(headingDeg)}deg` },
+    { scale: turtleSizeOn(canvasSize, stepSize) / fullSize },
+  ];
+  const box = centredOn(canvasSize, square(2 * fullSize));
   return (
     <Animated.View
       testID="turtle"
       accessible
       role="img"
       aria-label={`Turtle, ${ink.name}`}
-      style={[MOVER, centredOn(paper, square(2 * size)), pose]}
+      style={[styles.turtle, common.ownLayer, GLIDING, { ...box, transform }]}
     >
-      <TurtlePicture size={size} color={ink.color} />
+      <Body size={fullSize} />
     </Animated.View>
   );
-});
-
-export function Turtle() {
-  const turtle = useToyState((state) => state.turtle);
-  const stroke = useToyState((state) => state.stroke);
-  const shared = { ...useGlide(turtle, stroke), ...useViewport() };
-  const ink = INKS[turtle.colorIndex];
-  return (
-    <>
-      <Stroke {...shared} color={stroke ? ink.color : 'transparent'} />
-      <Body {...shared} ink={ink} />
-    </>
-  );
 }
+
+const styles = StyleSheet.create({
+  // In a browser, a palm that may pan the page cancels every other finger.
+  turtle: { position: 'absolute', alignItems: 'center', touchAction: 'none' },
+});

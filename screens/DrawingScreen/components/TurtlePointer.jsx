@@ -1,54 +1,57 @@
-// While the turtle is off the canvas, a marker on the edge that points to it.
+// While the turtle is lost, a marker on the edge that points to it and faces the way it does.
 
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Glyph } from '../../../components/art/Glyph';
 import { TurtlePicture } from '../../../components/art/TurtlePicture';
 import { common, disc, square } from '../../../components/shapes';
 import { useLayout } from '../../../context/LayoutContext';
-import { useLook } from '../../../context/LookContext';
+import { gaps, useLook } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { isTurtleLost } from '../../../engine/viewport';
+import { centredOn, useCanvas } from '../hooks/useCanvas';
+
+/** A place on the edge towards a point, slid out of the top corners, where the chip and info are. */
+function placeTowards({ x, y }, reach, corner) {
+  const toEdge = 1 / Math.max(Math.abs(x) / reach.x, Math.abs(y) / reach.y);
+  const [edgeX, edgeY] = [x * toEdge, y * toEdge];
+  const [freeX, freeY] = [reach.x - corner, corner - reach.y];
+  if (Math.abs(edgeX) <= freeX || edgeY >= freeY) return { x: edgeX, y: edgeY };
+  const isNearerSide = Math.abs(edgeX) - freeX > freeY - edgeY;
+  return isNearerSide ? { x: edgeX, y: freeY } : { x: Math.sign(x) * freeX, y: edgeY };
+}
 
 // In the blue of Center's pulse, since that is the button that fetches the turtle.
-const Arrow = memo(function Arrow({ size }) {
-  const { colors } = useLook();
-  return (
-    <View style={{ alignItems: 'center' }}>
-      <Glyph name="triangle" size={size * 0.34} color={colors.blue} />
-      <View style={[disc(size * 0.62), { marginTop: -size * 0.1, backgroundColor: colors.blue }]}>
-        <TurtlePicture size={size * 0.62} color={colors.blue} />
-      </View>
-    </View>
-  );
-});
-
 function Marker() {
-  const { canvas, size: buttonSize } = useLayout();
-  const { x, y } = useToyState((state) => state.turtle);
-  const size = buttonSize * 1.1;
-  const [reachX, reachY] = [(canvas.width - size) / 2, (canvas.height - size) / 2];
-  const toEdge = 1 / Math.max(Math.abs(x) / reachX, Math.abs(y) / reachY);
-  const transform = [
-    { translateX: x * toEdge },
-    { translateY: y * toEdge },
-    { rotate: `${Math.atan2(x, -y)}rad` },
-  ];
+  const { colors } = useLook();
+  const buttonSize = useLayout().size;
+  const { size: canvasSize, scale } = useCanvas();
+  const turtle = useToyState((state) => state.turtle);
+  const size = Math.round(buttonSize * 1.2);
+  const reach = { x: (canvasSize.width - size) / 2, y: (canvasSize.height - size) / 2 };
+  const { x, y } = placeTowards(turtle, reach, buttonSize + gaps.sm);
+  const bearing = Math.atan2(turtle.x * scale - x, y - turtle.y * scale);
+  const box = centredOn(canvasSize, square(size));
+  const place = { transform: [{ translateX: x }, { translateY: y }] };
+  const pointing = { alignItems: 'center', transform: [{ rotate: `${bearing}rad` }] };
+  const facing = {
+    backgroundColor: colors.blue,
+    transform: [{ rotate: `${turtle.headingDeg}deg` }],
+  };
   return (
     <View
       testID="turtle-pointer"
       accessible
       role="img"
       aria-label="The turtle is off the canvas"
-      style={[
-        common.absolute,
-        square(size),
-        common.centred,
-        { left: reachX, top: reachY, transform },
-      ]}
+      style={[common.absolute, common.ownLayer, common.centred, box, place]}
     >
-      <Arrow size={size} />
+      <View style={[common.overlay, common.ownLayer, pointing]}>
+        <Glyph name="triangle" size={size * 0.28} color={colors.blue} />
+      </View>
+      <View testID="pointer-turtle" style={[disc(size * 0.58), common.ownLayer, facing]}>
+        <TurtlePicture size={size * 0.58} />
+      </View>
     </View>
   );
 }

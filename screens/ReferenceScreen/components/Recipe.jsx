@@ -43,5 +43,5 @@ const stylesFor = (colors) =>
     },
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gaps.xs },
     instruction: { minWidth: 120 },
-    presses: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
+    presses: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: gaps.xs },
   });

@@ -11,7 +11,7 @@ import { Prose } from './Prose';
 
 const PICTURE_PT = 55;
 
-function Entry({ picture, state, name, text }) {
+function Entry({ picture, state, figure, name, text }) {
   const { colors } = useLook();
   const styles = useLookStyles(stylesFor);
   const isRed = picture === 'openAlbum';
@@ -22,7 +22,7 @@ function Entry({ picture, state, name, text }) {
         style={[disc(PICTURE_PT), common.centred, styles.disc, isRed && styles.red]}
       >
         {isFriend(picture) ? (
-          <FriendPicture id={picture} state={state} size={PICTURE_PT} />
+          <FriendPicture id={picture} state={state} figure={figure} size={PICTURE_PT} />
         ) : (
           <ControlPicture name={picture} size={PICTURE_PT} color={isRed ? colors.onAccent : null} />
         )}

@@ -1,53 +1,104 @@
 // A child at the web export: real touch events in, and what is drawn and stored out.
-
-import { expect } from '@playwright/test';
+//
+// The app's clock stands still until `wait` moves it, so no load on the machine can turn a tap into
+// a hold. CSS animations are the browser's own, and run in real time.
 
 import { linesOf } from '../../support/pictures';
 import { pressesOf, textOf } from '../../support/programs';
 
-export const HOLD_MS = 850;
+const HOLD_MS = 720;
+const DOUBLE_TAP_MS = 600;
+
+// These run in the page.
+
+function watchAnimations() {
+  const requestFrame = requestAnimationFrame.bind(window);
+  window.realFrame = () => new Promise((resolve) => requestFrame(resolve));
+  window.animations = [];
+  addEventListener('animationstart', ({ target, animationName }) => {
+    const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+    const keyframes = rules.find(({ name }) => name === animationName)?.cssText;
+    window.animations.push({ id: target.dataset.testid, keyframes });
+  });
+}
+
+async function animationsEnd() {
+  const ending = document
+    .getAnimations()
+    .filter((one) => one.playState === 'running' && one.effect.getTiming().iterations === 1);
+  await Promise.allSettled(ending.map((one) => one.finished));
+}
 
 export class Child {
   fingers = new Map();
 
-  constructor(page) {
+  constructor(page, { realTime = false } = {}) {
     this.page = page;
+    this.realTime = realTime;
+  }
+
+  async prepare() {
+    this.cdp = await this.page.context().newCDPSession(this.page);
+    if (this.realTime) return;
+    await this.page.addInitScript(watchAnimations);
+    await this.page.clock.install({ time: 0 });
+    await this.page.clock.pauseAt(1_800_000_000_000);
   }
 
   /** Opens the app, on a device whose storage holds `stored`. */
-  async open(stored = {}) {
-    this.cdp ??= await this.page.context().newCDPSession(this.page);
+  async open(stored = {}, address = '') {
+    if (!this.cdp) await this.prepare();
     if (Object.keys(stored).length > 0) {
-      await this.page.goto('/metadata.json');
+      await this.page.goto(`${address}/metadata.json`);
       await this.page.evaluate((values) => Object.assign(localStorage, values) && null, stored);
     }
-    await this.page.goto('/');
+    await this.page.goto(`${address}/`);
     await this.waitFor('[data-testid=step]');
     await this.page.evaluate(() => document.fonts.ready.then(() => null));
+    await this.wait(100);
   }
 
   see = (testID) => this.page.getByTestId(testID);
-  wait = (ms) => this.page.waitForTimeout(ms);
+
+  wait = (ms) => (this.realTime ? this.page.waitForTimeout(ms) : this.page.clock.runFor(ms));
+
+  /** Lets the browser's own animations end. */
+  stillness = () => this.page.evaluate(animationsEnd);
 
   // The methods that the benchmark uses keep clear of Playwright's locators. Those add blocking
   // touch listeners to the window, and Chromium then does extra work for every line, every frame.
 
   label = (testID) =>
-    this.page.evaluate((id) => document.querySelector(`[data-testid=${id}]`).ariaLabel, testID);
+    this.page.evaluate((id) => document.querySelector(`[data-testid=${id}]`)?.ariaLabel, testID);
 
-  centreOf(testID) {
-    return this.page.evaluate((id) => {
-      const { x, y, width, height } = document
-        .querySelector(`[data-testid=${id}]`)
-        .getBoundingClientRect();
-      return { x: x + width / 2, y: y + height / 2 };
-    }, testID);
+  has = (selector) =>
+    this.page.evaluate((wanted) => document.querySelector(wanted) !== null, selector);
+
+  boxOf(testID) {
+    return this.page.evaluate(
+      (id) => document.querySelector(`[data-testid=${id}]`).getBoundingClientRect().toJSON(),
+      testID,
+    );
   }
 
-  waitFor(selector) {
-    return this.page.evaluate(async (wanted) => {
-      while (!document.querySelector(wanted)) await new Promise(requestAnimationFrame);
-    }, selector);
+  async centreOf(testID) {
+    const { x, y, width, height } = await this.boxOf(testID);
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  async waitFor(selector) {
+    for (let ms = 60; !(await this.has(selector)); ms = Math.min(2 * ms, 480)) await this.wait(ms);
+  }
+
+  async resize(size) {
+    await this.page.setViewportSize(size);
+    await this.nextFrames();
+  }
+
+  /** Lets the browser lay the page out, and the app hear of it. */
+  async nextFrames() {
+    await this.page.evaluate(() => window.realFrame().then(window.realFrame));
+    await this.wait(100);
   }
 
   /** Puts a finger on a test handle or a point. */
@@ -69,9 +120,16 @@ export class Child {
     await this.touch('touchEnd', [finger]);
   }
 
-  touch = (type, touchPoints) => this.cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+  /** The system takes every touch away. */
+  async cancel() {
+    this.fingers.clear();
+    await this.touch('touchCancel', []);
+  }
 
-  async hold(target, ms = HOLD_MS) {
+  touch = (type, touchPoints, timestamp) =>
+    this.cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+
+  async hold(target, ms = this.realTime ? HOLD_MS + 150 : HOLD_MS) {
     await this.down(target);
     if (ms > 0) await this.wait(ms);
     await this.up();
@@ -81,17 +139,19 @@ export class Child {
     for (const target of targets) await this.hold(target, 0);
   }
 
-  /** Turns to the 'next' or the 'previous' page. */
-  async swipe(direction, { pauseHalfway } = {}) {
-    const { x, y, width, height } = await this.see('canvas').boundingBox();
-    const stride = (direction === 'next' ? -width : width) * 0.08;
-    await this.down({ x: x + width / 2 - 4 * stride, y: y + height * 0.7 });
-    for (let moves = 0; moves < 8; moves++) {
-      await this.move({ x: stride });
-      if (moves === 3) await pauseHalfway?.();
-    }
+  /** Drags across half of the album, towards the 'next' or the 'previous' page, and stays down. */
+  async drag(direction, id = 0) {
+    const { x, y, width, height } = await this.boxOf('canvas');
+    const stride = (direction === 'next' ? -width : width) * 0.2;
+    await this.down({ x: x + width / 2 - stride, y: y + height * 0.7 }, id);
+    await this.move({ x: stride }, id);
+    await this.move({ x: stride }, id);
+  }
+
+  async swipe(direction, thenMs = 300) {
+    await this.drag(direction);
     await this.up();
-    await this.wait(350);
+    await this.wait(thenMs);
   }
 
   async setDice(count) {
@@ -117,17 +177,48 @@ export class Child {
 
   async openAlbum() {
     await this.hold('album');
-    await expect(this.see('album-view')).toHaveCSS('opacity', '1');
+    await this.waitFor(
+      '[data-testid=album-view] :is([data-testid=page], [data-testid=album-empty])',
+    );
+    await this.wait(50);
+    await this.stillness();
   }
 
-  async lines() {
-    const paths = this.see('ink').locator('path');
-    return linesOf(
-      await paths.evaluateAll((all) =>
-        all.map((path) => ({ d: path.getAttribute('d'), stroke: path.getAttribute('stroke') })),
-      ),
-    );
+  /** Opens the album and taps its newest page. */
+  async restore() {
+    await this.openAlbum();
+    await this.tap('canvas');
+    await this.wait(DOUBLE_TAP_MS);
+    await this.watchUntilStill();
   }
+
+  pathsIn = (testID) =>
+    this.page.evaluate(
+      (id) =>
+        [...document.querySelectorAll(`[data-testid=${id}] path`)].map((path) => ({
+          d: path.getAttribute('d'),
+          stroke: path.getAttribute('stroke'),
+        })),
+      testID,
+    );
+
+  /** The number of the page that fills the album, where page n has n segments. Else undefined. */
+  pageInView = () =>
+    this.page.evaluate(async () => {
+      // A page that has just been mounted gets its ink in a later task.
+      await window.realFrame();
+      const middleOf = (element) => {
+        const { x, width } = element.getBoundingClientRect();
+        return x + width / 2;
+      };
+      const album = document.querySelector('[data-testid=album-view]');
+      const page = [...album.querySelectorAll('[data-testid=page]')].find(
+        (one) => Math.abs(middleOf(one) - middleOf(album)) < 1,
+      );
+      return page?.innerHTML.match(/ L /g)?.length;
+    });
+
+  lines = async () => linesOf(await this.pathsIn('ink'));
 
   stored = (key) => this.page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
 
@@ -135,33 +226,23 @@ export class Child {
     return textOf((await this.stored('friends')).find(({ id }) => id === friend).program);
   }
 
-  /** Runs `sample` in the page on every frame while `action` lasts, and returns its results. */
-  async film(sample, argument, action) {
-    await this.page.evaluate(`{
-      window.frames_ = [];
-      const shoot = () => {
-        window.frames_.push((${sample})(${JSON.stringify(argument)}));
-        window.camera_ = requestAnimationFrame(shoot);
-      };
-      shoot();
-    }`);
+  /** The CSS animations that an action starts, as { id, keyframes }. */
+  async animationsOf(action) {
+    const take = () =>
+      this.page.evaluate(async () => {
+        await window.realFrame().then(window.realFrame);
+        return window.animations.splice(0);
+      });
+    await take();
     await action();
-    return this.page.evaluate(() => {
-      cancelAnimationFrame(window.camera_);
-      return window.frames_;
-    });
+    return take();
   }
 
-  /** The buttons that shake during an action, or just after it. */
+  /** The buttons that an action shakes. */
   async shakenBy(action) {
-    const displaced = () =>
-      [...document.querySelectorAll('[role=button][data-testid]')]
-        .filter((button) => Math.abs(new DOMMatrix(getComputedStyle(button).transform).e) > 1)
-        .map((button) => button.dataset.testid);
-    const frames = await this.film(displaced, null, async () => {
-      await action();
-      await this.wait(550);
-    });
-    return [...new Set(frames.flat())];
+    const started = await this.animationsOf(action);
+    return started
+      .filter(({ keyframes }) => /translateX\(-13%\)/.test(keyframes))
+      .map(({ id }) => id);
   }
 }

@@ -6,12 +6,19 @@ import { Child } from './Child';
 
 export { expect };
 
+export const overlap = (a, b) =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+export const namesIn = (locator) => locator.evaluateAll((all) => all.map((one) => one.ariaLabel));
+
 export const test = base.extend({
-  child: async ({ page }, run) => {
+  realTime: [false, { option: true }],
+
+  child: async ({ page, realTime }, run) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-    await run(new Child(page));
+    await run(new Child(page, { realTime }));
     expect(errors).toEqual([]);
   },
 });

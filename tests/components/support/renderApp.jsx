@@ -1,8 +1,7 @@
 // The whole app under a native preset, pressed through the events that gesture-handler sends.
 
 import { act, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions } from 'react-native';
-import { State } from 'react-native-gesture-handler';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
@@ -12,9 +11,11 @@ import { createMemoryStorage } from '../../support/memoryStorage';
 import { newId } from '../../support/playground';
 import { linesOf } from '../../support/pictures';
 import { pressesOf, textOf } from '../../support/programs';
+import { windowMetrics } from './safeArea';
 
-const TOUCHES = { down: 1, up: 3 };
-const FRAME_MS = 20;
+const TOUCHES = { down: 1, move: 2, up: 3, cancel: 4 };
+const FRAME_MS = 100;
+const PAGE_MIDDLE = { x: 450, y: 300 };
 
 export const find = (testID) => screen.queryByTestId(testID, { includeHiddenElements: true });
 export const findAll = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });
@@ -22,8 +23,32 @@ export const labelOn = (testID) => find(testID).props['aria-label'];
 
 function emit(button, event) {
   const { handlerTag } = getByGestureTestId(button);
-  act(() => DeviceEventEmitter.emit('onGestureHandlerEvent', { handlerTag, ...event }));
+  DeviceEventEmitter.emit('onGestureHandlerEvent', { handlerTag, ...event });
 }
+
+/** A touch as the UI thread hears it. JavaScript hears of it when `deliver` is next called. */
+export function touch(target, phase, { id = 0, x = 0, y = 0 } = {}) {
+  const changedTouches = [{ id, x, y, absoluteX: x, absoluteY: y }];
+  emit(target, { eventType: TOUCHES[phase], changedTouches });
+}
+
+export const deliver = () => act(() => jest.runAllTicks());
+
+/** A view's style with its CSS animations and transitions, which Reanimated keeps from the host. */
+export function styleOf(testID) {
+  const [outermost] = screen.UNSAFE_root.findAll(
+    (node) => node.props.testID === testID && node.props.style,
+  );
+  return StyleSheet.flatten(outermost.props.style);
+}
+
+/** The values that a view's animation takes a property or a transform through. */
+export const animationOf = (testID, name) =>
+  Object.values(styleOf(testID).animationName?.cssRules ?? {}).map(
+    (pose) => pose[name] ?? Object.assign({}, ...(pose.transform ?? []))[name],
+  );
+
+export const transformOf = (testID) => Object.assign({}, ...styleOf(testID).transform);
 
 export async function renderApp(stored = {}) {
   const clock = createFakeClock();
@@ -32,20 +57,19 @@ export async function renderApp(stored = {}) {
     storage,
     clock,
 
-    resize: (size) => act(() => Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } })),
+    resize: (size) => act(() => windowMetrics.setState({ frame: { x: 0, y: 0, ...size } })),
 
-    down: (button) => emit(button, { eventType: TOUCHES.down, changedTouches: [{ id: 0 }] }),
-
-    up(button) {
-      emit(button, { eventType: TOUCHES.up, changedTouches: [{ id: 0 }] });
-      emit(button, { oldState: State.BEGAN, state: State.FAILED });
-    },
+    down: (target, finger) => (touch(target, 'down', finger), deliver()),
+    move: (target, finger) => (touch(target, 'move', finger), deliver()),
+    up: (target, finger) => (touch(target, 'up', finger), deliver()),
 
     /** Time passes for the engine and for the animations. */
     wait(ms) {
       for (let left = ms; left > 0; left -= FRAME_MS) {
-        act(() => clock.advance(Math.min(left, FRAME_MS)));
-        act(() => jest.advanceTimersByTime(Math.min(left, FRAME_MS)));
+        act(() => {
+          clock.advance(Math.min(left, FRAME_MS));
+          jest.advanceTimersByTime(Math.min(left, FRAME_MS));
+        });
       }
     },
 
@@ -61,12 +85,30 @@ export async function renderApp(stored = {}) {
 
     tap: (...buttons) => buttons.forEach((button) => app.hold(button, 0)),
 
-    tapPage: (id) => emit(`page-${id}`, { oldState: State.BEGAN, state: State.ACTIVE }),
+    tapPage() {
+      app.down('pager', PAGE_MIDDLE);
+      app.up('pager', PAGE_MIDDLE);
+    },
+
+    /** Drags the page by `dx` and stays down. Returns a function that lifts the finger. */
+    drag(dx, id = 0) {
+      const end = { ...PAGE_MIDDLE, x: PAGE_MIDDLE.x + dx, id };
+      app.down('pager', { ...PAGE_MIDDLE, id });
+      app.move('pager', end);
+      return () => app.up('pager', end);
+    },
+
+    restore() {
+      app.hold('album');
+      app.tapPage();
+      app.wait(600);
+      app.finish();
+    },
 
     isBusy: () => find('canvas').props['aria-busy'],
 
     finish() {
-      while (app.isBusy()) act(() => clock.advance(60));
+      while (app.isBusy()) app.wait(60);
     },
 
     press(text) {

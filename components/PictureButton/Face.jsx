@@ -1,0 +1,52 @@
+// All that is seen of a button. It sinks under a finger, swells while it is at work, and beckons
+// or hops on cue.
+
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { useLook } from '../../context/LookContext';
+import { useCue, useToyState } from '../../context/ToyContext';
+import { BECKON, HOP } from '../../engine/cues';
+import { repeatable, transforms, transition } from '../motion';
+import { common } from '../shapes';
+import { BECKON_MS } from './Halo';
+
+const SWELLS = { working: 1.1, calling: 1.04 };
+const SWELLING = transition('transform');
+const MOVES = {
+  [BECKON]: repeatable(transforms('scale', 1, 1.25, 1, 1.25, 1), BECKON_MS),
+  [HOP]: repeatable(transforms('translateY', '0%', '-35%', '0%', '-18%', '0%'), 800),
+};
+
+// A plain view with ready-made styles, since it renders on every press.
+function Pressed({ button, children }) {
+  const { reducedMotion } = useLook();
+  const isPressed = useToyState(({ held }) => Boolean(held[button]));
+  const pressed = reducedMotion ? styles.faded : styles.sunk;
+  return (
+    <View
+      testID={`face-${button}`}
+      collapsable={false}
+      style={[common.overlay, common.centred, common.ownLayer, isPressed && pressed]}
+    >
+      {children}
+    </View>
+  );
+}
+
+export function Face({ button, children }) {
+  const { reducedMotion } = useLook();
+  const scale = useToyState(({ spotlight }) => SWELLS[spotlight.roles[button]] ?? 1);
+  const cue = useCue(button, BECKON, HOP);
+  const motion = [SWELLING, { transform: [{ scale }] }, cue && MOVES[cue.kind](cue.count)];
+  return (
+    <Animated.View testID={`motion-${button}`} style={[common.overlay, !reducedMotion && motion]}>
+      <Pressed button={button}>{children}</Pressed>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sunk: { transform: [{ scale: 0.88 }] },
+  faded: { opacity: 0.6 },
+});

@@ -1,0 +1,31 @@
+// The blue ring of a button at work. It is steady on a friend, and flashes on a turtle button.
+
+import Animated from 'react-native-reanimated';
+
+import { useLook } from '../../context/LookContext';
+import { useCue, useToyState } from '../../context/ToyContext';
+import { BECKON, PULSE } from '../../engine/cues';
+import { fades, repeatable, transition } from '../motion';
+import { common, disc } from '../shapes';
+
+export const BECKON_MS = 1100;
+
+const OPACITIES = { working: 1, calling: 0.4 };
+const FADING = transition('opacity');
+const FLASHES = {
+  [PULSE]: repeatable(fades(0, 1, 0), 360),
+  [BECKON]: repeatable(fades(0, 1, 1, 1, 0), BECKON_MS),
+};
+
+export function Halo({ button, size }) {
+  const { colors } = useLook();
+  const opacity = useToyState(({ spotlight }) => OPACITIES[spotlight.roles[button]] ?? 0);
+  const cue = useCue(button, PULSE, BECKON);
+  const ring = { ...disc(size), borderWidth: size * 0.1, borderColor: colors.blue, opacity };
+  return (
+    <Animated.View
+      testID={`halo-${button}`}
+      style={[common.overlay, ring, FADING, cue && FLASHES[cue.kind](cue.count)]}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+// The figure on a friend's certificate: what it draws from a fresh start, fitted to a square.
+
+import { friendsReachedBy } from './friends';
+import { advanceJob, commandAt, jobFor } from './jobs';
+import { FRESH_TURTLE, perform } from './turtle';
+
+export const FIGURE_SIDE = 100;
+export const MAX_FIGURE_LINES = 512;
+
+// Lines snap to a grid, so that retraced ones fall together. A crowded figure gets a coarser one.
+const GRIDS = [200, 50, 25, 10];
+
+function segmentsDrawnBy(friends, friend) {
+  const segments = [];
+  let turtle = FRESH_TURTLE;
+  let job = jobFor({ kind: 'call', friend, repeat: 1 }, friends);
+  while ((job &&= advanceJob(job))) {
+    const done = perform(turtle, commandAt(job.place).kind);
+    turtle = done.turtle;
+    if (done.segment) segments.push(done.segment);
+  }
+  return segments;
+}
+
+function boundsOf(segments) {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x1, y1, x2, y2 } of segments) {
+    left = Math.min(left, x1, x2);
+    right = Math.max(right, x1, x2);
+    top = Math.min(top, y1, y2);
+    bottom = Math.max(bottom, y1, y2);
+  }
+  return {
+    x: (left + right) / 2,
+    y: (top + bottom) / 2,
+    side: Math.max(right - left, bottom - top),
+  };
+}
+
+/** The distinct lines on a grid. It gives up once they are more than a figure may have. */
+function linesOnGrid(segments, bounds, grid) {
+  const snap = (units, middle) => Math.round(((units - middle) / bounds.side + 0.5) * grid);
+  const cellOf = (x, y) => snap(x, bounds.x) * (grid + 1) + snap(y, bounds.y);
+  const pointOf = (cell) =>
+    [Math.floor(cell / (grid + 1)), cell % (grid + 1)].map((at) => (at * FIGURE_SIDE) / grid);
+
+  const lines = new Map();
+  for (const segment of segments) {
+    const from = cellOf(segment.x1, segment.y1);
+    const to = cellOf(segment.x2, segment.y2);
+    const key = Math.min(from, to) * (grid + 1) ** 2 + Math.max(from, to);
+    if (from === to || lines.has(key)) continue;
+    const [[x1, y1], [x2, y2]] = [pointOf(from), pointOf(to)];
+    if (lines.set(key, { x1, y1, x2, y2 }).size > MAX_FIGURE_LINES) break;
+  }
+  return [...lines.values()];
+}
+
+function fit(segments) {
+  const bounds = boundsOf(segments);
+  let lines;
+  for (const grid of GRIDS) {
+    lines = linesOnGrid(segments, bounds, grid);
+    if (lines.length <= MAX_FIGURE_LINES) break;
+  }
+  return lines.slice(0, MAX_FIGURE_LINES);
+}
+
+const figures = new WeakMap(); // by program, with the programs that it called at the time
+
+/**
+ * The figure's `lines`, as { x1, y1, x2, y2 }, and the `firstCommand`, which stands in if there are
+ * none. The same object comes back until a lesson behind it changes.
+ */
+export function figureOf(friends, id) {
+  const programs = friendsReachedBy(friends, id).map((reached) => friends[reached].program);
+  const known = figures.get(programs[0]);
+  if (known?.programs.every((program, at) => program === programs[at])) return known.figure;
+  const figure = { lines: fit(segmentsDrawnBy(friends, id)), firstCommand: programs[0][0] };
+  figures.set(programs[0], { programs, figure });
+  return figure;
+}

@@ -1,0 +1,76 @@
+// Turns the fingers on the album's pages into swipes and taps, each finger by itself. One finger
+// drags at a time, so a resting one neither slows a swipe nor keeps the pages from settling.
+
+const DRAG_PT = 20;
+const WOBBLE_PT = 30;
+const SLOWEST_TAP_MS = 1000;
+
+// A page turns for a drag across a fifth of it, or for a short and quick flick.
+const TURNING_SHARE = 0.2;
+const FLICK_PT = 40;
+const FLICK_PT_PER_MS = 0.25;
+
+export function createPageTouches({ store, paging, onTap }) {
+  const fingers = new Map();
+  let drag = null; // { finger, since }
+
+  const isResting = (finger, now) => now - finger.downAt > SLOWEST_TAP_MS;
+  const shareOf = (dx) => -dx / store.getState().canvasSize.width;
+  const ruleOutTaps = () => fingers.forEach((finger) => (finger.mayTap = false));
+
+  function endDrag(direction) {
+    drag = null;
+    paging.turn(direction);
+  }
+
+  function directionOf({ finger, since }, { x, at }) {
+    const dx = x - finger.x;
+    const isFlick = Math.abs(dx) >= Math.max(FLICK_PT, FLICK_PT_PER_MS * (at - since));
+    return isFlick || Math.abs(shareOf(dx)) >= TURNING_SHARE ? -Math.sign(dx) : 0;
+  }
+
+  // Fingers that swipe together turn one page. A new finger takes over from one that has crept.
+  function beginDrag(finger, now) {
+    finger.mayDrag = false;
+    if (drag && !(isResting(drag.finger, now) && finger.downAt > drag.since)) return;
+    drag = { finger, since: now };
+    ruleOutTaps();
+  }
+
+  store.subscribe(
+    ({ holding }) => holding.rake,
+    (holding) => holding && ruleOutTaps(),
+  );
+
+  return {
+    down({ id, x, y, at, isOnPage }) {
+      const { turning, holding } = store.getState();
+      const isAlone = [...fingers.values()].every((other) => isResting(other, at));
+      const mayTap = isOnPage && isAlone && !turning && !holding.rake;
+      ruleOutTaps();
+      fingers.set(id, { x, y, downAt: at, mayTap, mayDrag: true });
+    },
+
+    move({ id, x, y, at }) {
+      const finger = fingers.get(id);
+      if (!finger) return;
+      if (Math.hypot(x - finger.x, y - finger.y) > WOBBLE_PT) finger.mayTap = false;
+      if (finger.mayDrag && Math.abs(x - finger.x) > DRAG_PT) beginDrag(finger, at);
+      if (drag?.finger === finger) paging.drag(shareOf(x - finger.x));
+    },
+
+    up(touch) {
+      const finger = fingers.get(touch.id);
+      if (!fingers.delete(touch.id)) return;
+      if (drag?.finger === finger) return endDrag(directionOf(drag, touch));
+      const { x, y, downAt, mayTap } = finger;
+      if (mayTap && !isResting(finger, touch.at)) onTap({ x, y, downAt, at: touch.at });
+    },
+
+    /** Forgets every finger. Pages that were being dragged slide back. */
+    cancel() {
+      fingers.clear();
+      if (drag) endDrag(0);
+    },
+  };
+}

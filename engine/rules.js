@@ -1,0 +1,64 @@
+// What every gesture on every button does, in each view. A button acts either on `down`, as the
+// finger lands, or on `tap` and `hold`. One that has no rule in a view refuses every press there.
+// A rule is given the press, and returns its cues.
+
+import { shownIndexOf } from './album';
+import { hint, shake } from './cues';
+import { perFriend } from './friends';
+import { PRIMITIVES } from './turtle';
+
+export const ADULT_GATE_MS = 3000;
+
+// In album view, a Rake press this long was meant as a delete, so it must not clear the drawing.
+const ABANDONED_DELETE_MS = 350;
+
+// The chip lies on the paper, where palms rest.
+const RESTING_MS = 2000;
+
+const lengthOf = ({ downAt, at }) => at - downAt;
+
+export function createRules({ store, drawing, school, undo, album, deletion, showView }) {
+  const backToDrawing = () => showView('drawing');
+
+  function rakeFromAlbum(press) {
+    if (lengthOf(press) >= ABANDONED_DELETE_MS) return hint('rake');
+    drawing.rake();
+    backToDrawing();
+  }
+
+  function tapPage(press) {
+    if (deletion.isReachingForChip(press)) return deletion.undo();
+    const state = store.getState();
+    const page = state.pages[shownIndexOf(state)];
+    if (!page) return;
+    album.restore(page);
+    backToDrawing();
+  }
+
+  const steering = PRIMITIVES.map((kind) => [kind, { down: () => drawing.steer(kind) }]);
+
+  return {
+    drawing: {
+      ...Object.fromEntries(steering),
+      ...perFriend((id) => ({
+        needsStorage: true,
+        tap: () => drawing.call(id),
+        hold: () => school.toggle(id),
+      })),
+      dice: { down: drawing.rollDice },
+      rake: { tap: drawing.rake, hold: () => shake('rake') },
+      album: { needsStorage: true, tap: album.save, hold: () => showView('album') },
+      undo: { tap: (press) => (lengthOf(press) < RESTING_MS ? undo.takeBack() : shake('undo')) },
+      info: { tap: () => hint('info'), hold: () => showView('reference'), holdMs: ADULT_GATE_MS },
+    },
+    album: {
+      rake: { tap: rakeFromAlbum, hold: deletion.begin },
+      album: { tap: backToDrawing, hold: backToDrawing },
+      undo: { down: deletion.undo },
+      page: { tap: tapPage },
+    },
+    reference: {
+      back: { down: backToDrawing },
+    },
+  };
+}

@@ -1,0 +1,25 @@
+// The undo chip that keeps a page from being deleted. It lies in the page's corner, far from Rake
+// and clear of the picture's middle.
+
+import { UndoChip } from '../../../components/UndoChip';
+import { useLayout } from '../../../context/LayoutContext';
+import { gaps } from '../../../context/LookContext';
+import { useToyState } from '../../../context/ToyContext';
+import { isChipShown, UNDO_MS } from '../../../engine/deletion';
+import { usePageBox } from '../hooks/usePageBox';
+
+export function KeepChip() {
+  const { size } = useLayout();
+  const page = usePageBox();
+  const deletion = useToyState((state) => state.deletion);
+  if (!isChipShown(deletion)) return null;
+  return (
+    <UndoChip
+      label="Keep the picture"
+      size={2 * size}
+      corner={{ left: page.left + gaps.xs, top: page.top + gaps.xs }}
+      msLeft={deletion.phase === 'counting' ? UNDO_MS : null}
+      fullMs={UNDO_MS}
+    />
+  );
+}

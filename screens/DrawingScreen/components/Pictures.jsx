@@ -1,0 +1,46 @@
+// The picture on the canvas and, for a moment, the one that Rake is sweeping into the undo chip.
+// That one keeps its key, and so its views: sweeping redraws nothing, however big the picture.
+
+import { memo } from 'react';
+import Animated from 'react-native-reanimated';
+
+import { vanishInto } from '../../../components/motion';
+import { common, middleOf } from '../../../components/shapes';
+import { useLayout } from '../../../context/LayoutContext';
+import { useLook } from '../../../context/LookContext';
+import { useToyState } from '../../../context/ToyContext';
+import { RAKE_MS } from '../../../engine/drawing';
+import { Ink } from './Ink';
+
+function Lines({ raked, onUnfinished }) {
+  const segments = useToyState((state) => (raked ?? state).segments);
+  const frame = useToyState((state) => (raked ?? state).frame);
+  // The turtle draws the newest line itself, as it walks.
+  const count = useToyState(
+    ({ segmentCount, stroke }) => raked?.segmentCount ?? segmentCount - (stroke ? 1 : 0),
+  );
+  return <Ink segments={segments} count={count} frame={frame} onUnfinished={onUnfinished} />;
+}
+
+function Picture({ raked, onUnfinished }) {
+  const { reducedMotion } = useLook();
+  const { canvas, spots, size } = useLayout();
+  const chip = middleOf(spots.undo, size, canvas);
+  return (
+    <Animated.View
+      testID={raked ? 'raked-ink' : 'ink'}
+      style={[common.overlay, raked && vanishInto(chip, { ms: RAKE_MS, reducedMotion })]}
+    >
+      <Lines raked={raked} onUnfinished={onUnfinished} />
+    </Animated.View>
+  );
+}
+
+export const Pictures = memo(function Pictures({ onUnfinished }) {
+  const pictureId = useToyState((state) => state.pictureId);
+  const raked = useToyState((state) => state.raked);
+  return [
+    raked && <Picture key={raked.pictureId} raked={raked} />,
+    <Picture key={pictureId} onUnfinished={onUnfinished} />,
+  ];
+});

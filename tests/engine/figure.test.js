@@ -1,0 +1,63 @@
+import { figureOf, MAX_FIGURE_LINES } from '../../engine/figure';
+import { friendsKnowing, SQUARE } from '../support/programs';
+
+const linesOf = (lessons) => figureOf(friendsKnowing(lessons), 'owl').lines;
+const pointsIn = (lines) =>
+  lines.flatMap(({ x1, y1, x2, y2 }) => [
+    [x1, y1],
+    [x2, y2],
+  ]);
+
+test('a figure is what the friend draws, with its calls and dice, fitted to the square', () => {
+  const lines = linesOf({ monkey: 'step, 3 right', owl: '36 monkey' });
+  expect(lines.map(Object.values)).toEqual([
+    [0, 100, 0, 0],
+    [0, 0, 100, 0],
+    [100, 0, 100, 100],
+    [100, 100, 0, 100],
+  ]);
+});
+
+test.each([
+  ['step, 6 right, step', [50, 100, 50, 0]],
+  ['3 left, step', [100, 50, 0, 50]],
+])('the narrow figure of %s is centred, and its line is drawn once', (owl, line) => {
+  expect(linesOf({ owl }).map(Object.values)).toEqual([line]);
+});
+
+test('a lesson that draws no line has its first command instead', () => {
+  expect(figureOf(friendsKnowing({ owl: '3 color, left' }), 'owl')).toMatchObject({
+    lines: [],
+    firstCommand: { kind: 'color' },
+  });
+});
+
+test('it follows a called friend, and is not worked out again for any other', () => {
+  const friends = friendsKnowing({ monkey: SQUARE, owl: 'monkey' });
+  const { monkey, mouse } = friendsKnowing({ monkey: 'step', mouse: 'step' });
+  const figure = figureOf(friends, 'owl');
+  expect(figureOf({ ...friends, mouse }, 'owl')).toBe(figure);
+  expect(figureOf({ ...friends, monkey }, 'owl').lines).toHaveLength(1);
+});
+
+test.each([
+  [
+    'a long walk',
+    { monkey: '36 step, right, step, left', mouse: '36 monkey, step', owl: '36 mouse' },
+  ],
+  [
+    'a dense nest',
+    {
+      monkey: 'step, right, 2 step, 4 left',
+      mouse: '30 monkey, 5 step, 2 right',
+      hamster: '5 mouse, step, left',
+      owl: '36 hamster',
+    },
+  ],
+])('%s keeps its whole shape in a bounded number of lines', (_, lessons) => {
+  const lines = linesOf(lessons);
+  const coordinates = pointsIn(lines).flat();
+  expect(lines.length).toBeLessThanOrEqual(MAX_FIGURE_LINES);
+  expect([Math.min(...coordinates), Math.max(...coordinates)]).toEqual([0, 100]);
+  expect(lines.filter(({ x1, y1, x2, y2 }) => x1 === x2 && y1 === y2)).toEqual([]);
+});

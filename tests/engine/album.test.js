@@ -95,6 +95,17 @@ describe('album view', () => {
     expect(play.state.shownPageId).toBe('p2');
   });
 
+  test('is set to open on the newest page when more arrive, also if it is open and waiting', () => {
+    const pages = pagesOf(3);
+    const play = playground({ pages: pages.slice(0, 1) });
+    play.receivePages(pages.slice(0, 2));
+    expect(play.state.shownPageId).toBe('p2');
+    play.markLoaded(1);
+    play.hold('album');
+    play.receivePages(pages);
+    expect(play.state.shownPageId).toBe('p3');
+  });
+
   test('when empty, takes no page tap and no swipe, and shows pages that arrive', () => {
     const play = playground();
     play.hold('album');

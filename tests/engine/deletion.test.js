@@ -173,3 +173,11 @@ describe('reaching for the chip never restores a page', () => {
     expect(play.state).toMatchObject({ view: 'drawing', segmentCount: 3 });
   });
 });
+
+test('after a swipe far into the album, the timeout leaves the child on that same page', () => {
+  const play = browsing('p1', 5);
+  play.hold('rake');
+  play.showPage('p3');
+  play.clock.advance(2600);
+  expect([play.pageIds.length, play.state.shownPageId]).toEqual([4, 'p3']);
+});

@@ -61,3 +61,12 @@ test.each([
   expect([Math.min(...coordinates), Math.max(...coordinates)]).toEqual([0, 100]);
   expect(lines.filter(({ x1, y1, x2, y2 }) => x1 === x2 && y1 === y2)).toEqual([]);
 });
+
+test('a crowded figure is drawn whole, on a grid no coarser than it needs', () => {
+  // A square with a toothed edge, of 1,728 steps that retrace nothing.
+  const tooth = '3 left, 3 step, 3 right, 3 step, 3 right, 3 step, 3 left, 3 step';
+  const lines = linesOf({ monkey: tooth, mouse: '36 monkey, 3 right', owl: '4 mouse' });
+  const [first, last] = [lines[0], lines.at(-1)];
+  expect(Math.hypot(last.x2 - first.x1, last.y2 - first.y1)).toBeLessThan(5);
+  expect([lines.length > 150, lines.length <= MAX_FIGURE_LINES]).toEqual([true, true]);
+});

@@ -84,6 +84,15 @@ describe('a swipe', () => {
     expectRestOn(play, 'p4');
   });
 
+  test('that is slow is not taken over by a finger that was already resting', () => {
+    const play = browsing();
+    [0, 1].forEach((id) => play.onPage('down', { id }));
+    play.onPage('move', { x: 120 });
+    play.clock.advance(2000);
+    play.onPage('move', { id: 1, x: 400 });
+    expect(positionOf(play.state)).toBe(2.25);
+  });
+
   test('keeps its finger while a second one swipes the other way', () => {
     const play = browsing();
     play.onPage('down');
@@ -154,6 +163,14 @@ describe('a page tap', () => {
     const play = browsing();
     play.onPage('down', { id: 9 });
     play.clock.advance(1001);
+    play.slide(0);
+    expect(play.state.view).toBe('drawing');
+  });
+
+  test('works at once after the system has cancelled another touch', () => {
+    const play = browsing();
+    play.onPage('down');
+    play.pageTouches.cancel();
     play.slide(0);
     expect(play.state.view).toBe('drawing');
   });

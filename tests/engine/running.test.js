@@ -27,6 +27,18 @@ describe('a run', () => {
     expect(play.state.segmentCount).toBe(4);
   });
 
+  test('keeps its beat through presses, and sets no timer on return with nothing to do', () => {
+    const play = playground();
+    play.start('2 step');
+    play.clock.advance(40);
+    play.tap('left');
+    play.clock.advance(20);
+    expect(play.state.segmentCount).toBe(2);
+    play.finish();
+    play.setForeground(true);
+    expect(play.clock.alarmCount()).toBe(0);
+  });
+
   test('replays from wherever the turtle is, in its colour and size', () => {
     const play = playground({ lessons: { monkey: SQUARE } });
     play.press('step, right, color, size, monkey');

@@ -15,7 +15,7 @@ describe('the turtle', () => {
       stepSize: 'big',
       diceCount: 1,
     });
-    expect(state.segments).toEqual([]);
+    expect(state).toMatchObject({ segments: [], busy: false, flashing: false });
     expect(FRIEND_IDS.map((id) => state.friends[id].state)).toEqual(Array(5).fill('untrained'));
   });
 

@@ -215,7 +215,7 @@ describe('outside school', () => {
       play.tap(button);
       expect([actsOn(play), play.state.offersMsLeft]).toEqual([['rake'], 5000]);
       play.clock.advance(1);
-      expect([actsOn(play), play.state.offersMsLeft]).toEqual([[], null]);
+      expect([play.state.offers.length, play.state.offersMsLeft]).toEqual([0, null]);
     },
   );
 
@@ -274,6 +274,18 @@ describe('what offers hold', () => {
       play.tap('rake');
     }
     expect(actsOn(play)).toEqual(['rake', 'rake', 'rake']);
+  });
+
+  test('drops the oldest first, whether Rake or a page cleared them', () => {
+    const play = playground({ pages });
+    play.press('step, rake');
+    for (let round = 0; round < 5; round++) {
+      play.restorePage('full');
+      play.hold('mouse');
+      play.tap('left');
+    }
+    const held = play.state.offers.filter(({ act }) => act !== 'school' && act !== 'press');
+    expect(held.map(({ before }) => before.segmentCount)).toEqual(Array(3).fill(MAX_SEGMENTS));
   });
 
   test('is a whole lesson, and past the limit still the way back to the old one', () => {

@@ -119,6 +119,8 @@ describe('the turtle', () => {
     ['6 step, size, 2 step, 6 right', true],
     ['6 right, 6 step', true],
     ['3 left, 6 step, 2 step', false],
+    ['3 left, 6 step, 2 step, size, 2 step', false],
+    ['3 left, 6 step, 2 step, size, 3 step', true],
     ['3 left, 6 step, 3 step', true],
   ])('after %s is lost: %s', (presses, isLost) => {
     const play = on({ width: 1080, height: 720 });

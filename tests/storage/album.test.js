@@ -6,7 +6,7 @@ import { packSegments } from '../../engine/packing';
 import { startSaving } from '../../services/saving';
 import { writePage } from '../../services/saving/records';
 import { createAndroidStorage, createMemoryStorage, MEGABYTE } from '../support/memoryStorage';
-import { pageOf, pagesOf, scribble, storedAlbum } from '../support/pictures';
+import { drawnBy, pageOf, pagesOf, scribble, storedAlbum } from '../support/pictures';
 import { beginLaunch, launch } from '../support/playground';
 
 const threePages = () => createMemoryStorage(storedAlbum(pagesOf(3)));
@@ -61,8 +61,12 @@ describe('damage costs only its page, which stays in storage', () => {
     ['a canvas of no size', edit({ canvasW: 0 })],
     ['unknown marks', edit({ segments: 'a9z' })],
     ['no segments', edit({ segments: '' })],
-    ['too many segments', edit({ segments: '.a'.repeat(MAX_SEGMENTS + 1) })],
+    [
+      'too many segments',
+      (text) => editTurtle({ x: 0, y: 0 })(edit({ segments: '.a'.repeat(MAX_SEGMENTS + 1) })(text)),
+    ],
     ['a turtle off its line', editTurtle({ x: 1.5 })],
+    ['a turtle above its line', editTurtle({ y: 1.5 })],
     ['an unknown heading', editTurtle({ headingDeg: 45 })],
     ['an unknown colour', editTurtle({ colorIndex: 8 })],
     ['an unknown friend', certify({ cat: [] })],
@@ -72,7 +76,7 @@ describe('damage costs only its page, which stays in storage', () => {
     const damaged = damage(storage.values.get('album:p2'));
     storage.values.set('album:p2', damaged);
     const play = await launch(storage);
-    expect(play.pageIds).toEqual(['p1', 'p3']);
+    expect([play.pageIds, play.state.storageFailed]).toEqual([['p1', 'p3'], false]);
     const id = await addPage(play);
     expect(storage.values.get('album:p2')).toBe(damaged);
     expect(listIn(storage)).toEqual(['p1', 'p2', 'p3', id]);
@@ -265,6 +269,13 @@ describe('with storage full', () => {
     expect(writes).toEqual([`album:${play.pageIds[3]}`, 'album']);
   });
 
+  test('a press that also changes a lesson is still one try', async () => {
+    const { play, writes } = await withUnsavedPages();
+    play.hold('owl');
+    await play.settle();
+    expect(writes).toEqual(['friends', `album:${play.pageIds[3]}`, 'album']);
+  });
+
   test('leaving the app tries everything again', async () => {
     const { storage, play } = await withUnsavedPages();
     storage.rejects = () => false;
@@ -318,4 +329,37 @@ test.each([
   ['an unknown colour', { x1: 0, y1: 0, x2: 0, y2: -40, colorIndex: 8 }],
 ])('packing %s throws, instead of making a page that would vanish', (_, segment) => {
   expect(() => packSegments([segment])).toThrow('Cannot pack');
+});
+
+test('a picture at the limit opens', async () => {
+  const page = { ...pageOf('p', drawnBy('step')), packedSegments: '.a'.repeat(MAX_SEGMENTS) };
+  expect((await launch(createMemoryStorage(storedAlbum([page])))).pageIds).toEqual(['p']);
+});
+
+test('an album with nothing but damage in it is empty, and is not waited for', async () => {
+  const play = await launch(createMemoryStorage({ 'album:p1': 'null' }));
+  expect(play.state).toMatchObject({ pages: [], unreadPageCount: 0 });
+});
+
+test('a sound launch never shows the warning, not even for a moment', async () => {
+  const play = beginLaunch(threePages());
+  const shown = [play.state.storageFailed];
+  play.store.subscribe(({ storageFailed }) => shown.push(storageFailed));
+  await play.settle();
+  expect(shown).not.toContain(true);
+});
+
+test('while a read keeps failing, a press changes nothing and brings no deleted page back', async () => {
+  const storage = threePages();
+  storage.rejects = (operation, key) =>
+    operation === 'keys' || operation === 'remove' || key === 'album:p1';
+  const play = await launch(storage);
+  play.hold('album');
+  play.hold('rake');
+  play.clock.advance(2600);
+  await play.settle();
+  const { pages } = play.state;
+  play.tap('album');
+  await play.settle();
+  expect([play.pageIds, play.state.pages === pages]).toEqual([['p2'], true]);
 });

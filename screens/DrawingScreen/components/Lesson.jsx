@@ -7,9 +7,7 @@ import { CommandPicture } from '../../../components/art/CommandPicture';
 import { Glyph } from '../../../components/art/Glyph';
 import { common } from '../../../components/shapes';
 import { useLook } from '../../../context/LookContext';
-import { rowsInView, rowsOf } from './lessonRows';
-
-const ROW_HEIGHT = 1.22;
+import { ROW_HEIGHT, rowsInView, rowsOf } from './lessonRows';
 
 const Tile = memo(function Tile({ left, top, ...picture }) {
   return (
@@ -30,9 +28,13 @@ function More({ size, ...place }) {
 }
 
 /** Of a long lesson it shows the part that ends in `focus`, or else the beginning. */
-export function Lesson({ program, focus, marked, width, tileSize, fewestRows = 2, itemTestID }) {
+export function Lesson({ program, focus, marked, width, tileSize, height = Infinity, itemTestID }) {
   const rows = useMemo(() => rowsOf(program, width / tileSize), [program, width, tileSize]);
-  const { first, last } = rowsInView(rows, { width: width / tileSize, focus, fewestRows });
+  const { first, last } = rowsInView(rows, {
+    width: width / tileSize,
+    height: height / tileSize,
+    focus,
+  });
   const shown = rows.slice(first, last + 1);
   const box = {
     width: tileSize * Math.max(0, ...shown.map((row) => row.width)),

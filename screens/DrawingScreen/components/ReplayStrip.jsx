@@ -39,7 +39,7 @@ function Strip({ friend, command }) {
         marked={command}
         width={width}
         tileSize={tileSize}
-        fewestRows={1}
+        height={canvas.height / 4}
         itemTestID="lesson-item"
       />
     </Animated.View>

@@ -4,6 +4,7 @@
 import { commandWidthOf } from '../../../components/art/CommandPicture';
 import { isSamePress } from '../../../engine/friends';
 
+export const ROW_HEIGHT = 1.22;
 const GAP = 0.12;
 const EDGE = 0.32;
 
@@ -40,12 +41,10 @@ export function rowsOf(program, width) {
   return rows;
 }
 
-/** The first and last rows to show: enough for 20 presses, and the one that holds `focus`. */
-export function rowsInView(rows, { width, focus, fewestRows }) {
-  const count = Math.max(
-    fewestRows,
-    Math.ceil(ALWAYS_SHOWN / Math.floor((width + GAP) / (1 + GAP))),
-  );
+/** The first and last rows to show: enough for 20 presses if `height` allows, with `focus` in them. */
+export function rowsInView(rows, { width, height, focus }) {
+  const wanted = Math.max(2, Math.ceil(ALWAYS_SHOWN / Math.floor((width + GAP) / (1 + GAP))));
+  const count = Math.max(1, Math.min(wanted, Math.floor(height / ROW_HEIGHT)));
   const focused = rows.findIndex(({ tiles }) => tiles.some(({ command }) => command === focus));
   const first = Math.max(0, focused + 1 - count);
   return { first, last: Math.min(first + count, rows.length) - 1 };

@@ -3,7 +3,7 @@
 
 import { css } from 'react-native-reanimated';
 
-export const QUICK_MS = 200;
+const QUICK_MS = 200;
 
 export const transition = (property, ms = QUICK_MS, easing = 'ease-out') => ({
   transitionProperty: property,

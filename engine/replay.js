@@ -4,7 +4,7 @@ import { pupilOf } from './friends';
 import { commandAt, trailOf } from './jobs';
 import { createTimer } from './timer';
 
-export const REPLAY_STAYS_MS = 3000;
+const REPLAY_STAYS_MS = 3000;
 
 // At most three changes a second.
 const BETWEEN_CHANGES_MS = 340;

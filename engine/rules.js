@@ -7,7 +7,7 @@ import { hint, shake } from './cues';
 import { perFriend } from './friends';
 import { PRIMITIVES } from './turtle';
 
-export const ADULT_GATE_MS = 3000;
+const ADULT_GATE_MS = 3000;
 
 // In album view, a Rake press this long was meant as a delete, so it must not clear the drawing.
 const ABANDONED_DELETE_MS = 350;

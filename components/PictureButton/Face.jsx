@@ -36,9 +36,9 @@ function Pressed({ button, children }) {
 
 export function Face({ button, children }) {
   const { reducedMotion } = useLook();
-  const scale = useToyState(({ spotlight }) => SWELLS[spotlight.roles[button]] ?? 1);
+  const scale = useToyState(({ spotlight }) => SWELLS[spotlight.roles[button]]);
   const cue = useCue(button, BECKON, HOP);
-  const motion = [SWELLING, { transform: [{ scale }] }, cue && MOVES[cue.kind](cue.count)];
+  const motion = [SWELLING, scale && { transform: [{ scale }] }, cue && MOVES[cue.kind](cue.count)];
   return (
     <Animated.View testID={`motion-${button}`} style={[common.overlay, !reducedMotion && motion]}>
       <Pressed button={button}>{children}</Pressed>

@@ -19,9 +19,9 @@ const PATH_BUDGET = 1720;
 const SHARE_OF_SPARE = 1 / 3;
 
 // What one slice may do: look through so many blocks, or show so many paths or lines.
-const SLICE = { blocks: 12, paths: 144, lines: 1536 };
+const SLICE = { blocks: 12, paths: 192, lines: 5120 };
 
-// Each slice redraws the whole Svg on a phone, so a huge picture gets bigger slices, not more.
+// Each slice redraws the whole Svg, so a huge picture gets bigger slices, not more.
 const SLICES_GROW_PAST = 20_000;
 
 // A line just outside the view may still show its edge.

@@ -54,7 +54,7 @@ function Album({ isOpen }) {
       style={[styles.shelf, canvas, isOpen ? opening : styles.unseen]}
     >
       {hasPages && <Pages />}
-      {hasPages && isOpen && <Pager number={index + 1} />}
+      {hasPages && <Pager number={index + 1} />}
       {hasPages && <PageDots count={count} index={index} />}
       {isOpen && isRead && count === 0 && <EmptyBook />}
       <SweptPage />

@@ -1,4 +1,4 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
@@ -192,7 +192,8 @@ test('the album is built unseen during the hold, and dropped if that turns out a
   app.wait(200);
   expect(find('page')).toBeNull();
   app.wait(200);
-  expect([Boolean(find('page')), find('album-view'), find('pager')]).toEqual([true, null, null]);
+  expect([Boolean(find('page')), find('album-view')]).toEqual([true, null]);
+  expect(screen.queryByLabelText(/^Bring back page/)).toBeNull();
   app.up('album');
   expect(find('page')).toBeNull();
 });

@@ -1,7 +1,7 @@
 // One surface over the album's pages takes every touch. To a screen reader or a keyboard it
 // is a single control, which keeps the focus while pages come and go.
 
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -26,7 +26,7 @@ function usePageFingers() {
   return useFingers('pager', listener);
 }
 
-export function Pager({ number }) {
+export const Pager = memo(function Pager({ number }) {
   const toy = useToy();
   const next = () => toy.turnPage(1);
   const previous = () => toy.turnPage(-1);
@@ -44,4 +44,4 @@ export function Pager({ number }) {
       </GestureDetector>
     </View>
   );
-}
+});

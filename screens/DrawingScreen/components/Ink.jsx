@@ -67,7 +67,8 @@ export function Ink({ segments, count, frame, onUnfinished }) {
   useEffect(() => onUnfinished?.(!settled.isWhole), [onUnfinished, settled.isWhole]);
 
   // The recent layer keeps its lines until the settled one shows them.
-  const isHandingOver = settled.count < toSettle && toSettle - settled.count <= RECENT_SEGMENTS;
+  const behind = toSettle - settled.count;
+  const isHandingOver = toSettle !== arrived && behind > 0 && behind <= RECENT_SEGMENTS;
   const recentFrom = isHandingOver ? settled.count : toSettle;
   const tailFrom = count - ((count - recentFrom) % TAIL_SEGMENTS);
   const paper = { size, scale: viewport.scale };

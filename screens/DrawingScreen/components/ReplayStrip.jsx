@@ -1,7 +1,7 @@
 // While a tapped friend works, and a little after: its lesson, with the command at work marked.
 // Unlike school's, it lies at the bottom, is blue, and is no longer than the lesson.
 
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -48,7 +48,9 @@ function Strip({ friend, command }) {
 
 export function ReplayStrip() {
   const replay = useToyState((state) => state.replay);
-  return replay && <Strip key={replay.friend} {...replay} />;
+  // The strip waits for the tap that called for it to be shown.
+  const hasWaited = useDeferredValue(replay !== null);
+  return replay && hasWaited && <Strip key={replay.friend} {...replay} />;
 }
 
 const stylesFor = (colors) =>

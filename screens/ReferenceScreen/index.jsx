@@ -28,6 +28,10 @@ function Reference({ placeRef }) {
   const scrollView = useRef(null);
   const returnToPlace = () =>
     scrollView.current?.scrollTo({ y: placeRef.current, animated: false });
+  // A browser reports the end of a scroll late, and as the top if the text has closed meanwhile.
+  const notePlace = ({ nativeEvent }) => {
+    if (scrollView.current) placeRef.current = nativeEvent.contentOffset.y;
+  };
   const styles = useLookStyles(stylesFor);
   const size = Math.min(useLayout().size, 64);
   return (
@@ -44,7 +48,7 @@ function Reference({ placeRef }) {
         style={styles.text}
         contentContainerStyle={styles.column}
         onContentSizeChange={returnToPlace}
-        onScroll={({ nativeEvent }) => (placeRef.current = nativeEvent.contentOffset.y)}
+        onScroll={notePlace}
         scrollEventThrottle={16}
       >
         <Prose>{INTRODUCTION}</Prose>

@@ -10,19 +10,25 @@ test('the reference scrolls under a finger on a small phone, leads back, and kee
   await child.open();
   await child.hold('info', 3200);
   await expect(page.getByRole('button')).toHaveCount(1);
-  const credits = page.getByText(/Fluent Emoji/);
-  await expect(async () => {
+  const text = child.see('reference-text');
+  const leftToScroll = () =>
+    text.evaluate((view) => view.scrollHeight - view.clientHeight - view.scrollTop);
+  while ((await leftToScroll()) >= 1) {
     await child.down({ x: 160, y: 540 });
     for (let moves = 0; moves < 8; moves++) await child.move({ y: -55 });
     await child.up();
-    await expect(credits).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
-  await child.wait(200);
+  }
+  await child.nextFrames();
+  // Back is tapped in the very moment that the text moves.
+  await text.evaluate((view) => {
+    view.scrollBy(0, -10);
+    return window.realFrame().then(window.realFrame);
+  });
   await child.tap('back');
   await expect(page.getByRole('button')).toHaveCount(15);
   await child.hold('info', 3200);
   await child.nextFrames();
-  await expect(credits).toBeInViewport();
+  await expect(page.getByText(/Fluent Emoji/)).toBeInViewport();
 });
 
 test('a whole play-through works on plain http, and asks for nothing but the app’s own files', async ({

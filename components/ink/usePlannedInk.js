@@ -1,7 +1,8 @@
 // Runs the plan for a picture: its first slice before the next frame, and then one a frame.
 
-import { useDeferredValue, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
+import { useFrameLater } from '../useFrameLater';
 import { planInk } from './planInk';
 
 const NOTHING = { blocks: [], count: 0, isWhole: true };
@@ -12,7 +13,7 @@ const NOTHING = { blocks: [], count: 0, isWhole: true };
  */
 export function usePlannedInk(segments, wanted, view) {
   // New lines wait until the press that drew them has been shown.
-  const count = Math.min(wanted, useDeferredValue(wanted));
+  const count = Math.min(wanted, useFrameLater(wanted));
   const [ink, setInk] = useState(NOTHING);
   const earlierBlocks = useEffectEvent(() => ink.blocks);
   // The array changes in place, but no two pictures end in the same segment object.

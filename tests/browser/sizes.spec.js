@@ -76,6 +76,7 @@ for (const viewport of [...WINDOWS.slice(1), { width: 568, height: 320 }]) {
     await expectWholeSquare(child, 'certificate');
     await expectNoWords(page);
     await child.tap('owl');
+    await child.nextFrames();
     await expectWholeSquare(child, 'replay');
     await expectNoWords(page);
 

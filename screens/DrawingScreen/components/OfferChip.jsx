@@ -1,9 +1,8 @@
 // The undo chip on the canvas, while there is something to take back.
 
-import { useDeferredValue } from 'react';
-
 import { labelOf } from '../../../components/labels';
 import { UndoChip } from '../../../components/UndoChip';
+import { useFrameLater } from '../../../components/useFrameLater';
 import { useLayout } from '../../../context/LayoutContext';
 import { useToyState } from '../../../context/ToyContext';
 import { isCanvasInSight } from '../../../engine/state';
@@ -33,7 +32,7 @@ export function OfferChip() {
   const label = useToyState(labelFor);
   const msLeft = useToyState((state) => state.offersMsLeft);
   // The chip waits for the act that it offers to take back to be shown.
-  const hasWaited = useDeferredValue(label !== null);
+  const hasWaited = useFrameLater(label !== null);
   return (
     label &&
     hasWaited && (

@@ -1,13 +1,14 @@
 // While a tapped friend works, and a little after: its lesson, with the command at work marked.
 // Unlike school's, it lies at the bottom, is blue, and is no longer than the lesson.
 
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Emoji } from '../../../components/art/Emoji';
 import { FADE_IN } from '../../../components/motion';
 import { common } from '../../../components/shapes';
+import { useFrameLater } from '../../../components/useFrameLater';
 import { useLayout } from '../../../context/LayoutContext';
 import { gaps, radii, useLookStyles } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
@@ -49,7 +50,7 @@ function Strip({ friend, command }) {
 export function ReplayStrip() {
   const replay = useToyState((state) => state.replay);
   // The strip waits for the tap that called for it to be shown.
-  const hasWaited = useDeferredValue(replay !== null);
+  const hasWaited = useFrameLater(replay !== null);
   return replay && hasWaited && <Strip key={replay.friend} {...replay} />;
 }
 

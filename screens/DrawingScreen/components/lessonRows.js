@@ -45,7 +45,7 @@ export function rowsOf(program, width) {
 export function rowsInView(rows, { width, height, focus }) {
   const wanted = Math.max(2, Math.ceil(ALWAYS_SHOWN / Math.floor((width + GAP) / (1 + GAP))));
   const count = Math.max(1, Math.min(wanted, Math.floor(height / ROW_HEIGHT)));
-  const focused = rows.findIndex(({ tiles }) => tiles.some(({ command }) => command === focus));
+  const focused = rows.findLastIndex(({ tiles }) => tiles.some(({ command }) => command === focus));
   const first = Math.max(0, focused + 1 - count);
   return { first, last: Math.min(first + count, rows.length) - 1 };
 }

@@ -101,10 +101,11 @@ export class Child {
     await this.wait(100);
   }
 
+  pointOf = (target) => (typeof target === 'string' ? this.centreOf(target) : target);
+
   /** Puts a finger on a test handle or a point. */
   async down(target, id = 0) {
-    const point = typeof target === 'string' ? await this.centreOf(target) : target;
-    this.fingers.set(id, { ...point, id });
+    this.fingers.set(id, { ...(await this.pointOf(target)), id });
     await this.touch('touchStart', [...this.fingers.values()]);
   }
 
@@ -131,12 +132,19 @@ export class Child {
 
   async hold(target, ms = this.realTime ? HOLD_MS + 150 : HOLD_MS) {
     await this.down(target);
-    if (ms > 0) await this.wait(ms);
+    await this.wait(ms);
     await this.up();
   }
 
+  /** The finger lifts without waiting for the page, or a stall would keep it down for a hold. */
   async tap(...targets) {
-    for (const target of targets) await this.hold(target, 0);
+    for (const target of targets) {
+      const finger = { ...(await this.pointOf(target)), id: 0 };
+      await Promise.all([
+        this.touch('touchStart', [...this.fingers.values(), finger]),
+        this.touch('touchEnd', [finger]),
+      ]);
+    }
   }
 
   /** Drags across half of the album, towards the 'next' or the 'previous' page, and stays down. */

@@ -8,7 +8,7 @@ import { MAX_SEGMENTS } from './limits';
 import { HEADINGS, stride } from './turtle';
 
 const LETTERS = 'abcdefghijklmnopqrstuvwx';
-const COLORS = '01234567';
+const COLOR_DIGITS = '01234567';
 const BACK_TO_CENTRE = '.';
 const STRIDES = ['big', 'small'].flatMap((stepSize) =>
   HEADINGS.map((headingDeg) => stride({ headingDeg, stepSize })),
@@ -23,11 +23,11 @@ export function packSegments(segments) {
     const { x1, y1, x2, y2, colorIndex } = segment;
     const joinsLast = x1 === last.x2 && y1 === last.y2;
     const letter = LETTERS[STRIDES.findIndex(({ dx, dy }) => x1 + dx === x2 && y1 + dy === y2)];
-    if (!letter || !COLORS[colorIndex] || !(joinsLast || (x1 === 0 && y1 === 0))) {
+    if (!letter || !COLOR_DIGITS[colorIndex] || !(joinsLast || (x1 === 0 && y1 === 0))) {
       throw new Error(`Cannot pack the segment ${JSON.stringify(segment)}`);
     }
     if (!joinsLast) marks.push(BACK_TO_CENTRE);
-    if (colorIndex !== last.colorIndex) marks.push(COLORS[colorIndex]);
+    if (colorIndex !== last.colorIndex) marks.push(COLOR_DIGITS[colorIndex]);
     marks.push(letter);
     last = segment;
   }

@@ -5,7 +5,7 @@ import { commandWidthOf } from '../../../components/art/CommandPicture';
 import { isSamePress } from '../../../engine/friends';
 
 export const ROW_HEIGHT = 1.22;
-const GAP = 0.12;
+const TILE_GAP = 0.12;
 const EDGE = 0.32;
 
 // As many as a child can count at a glance.
@@ -32,18 +32,23 @@ export function rowsOf(program, width) {
   const rows = [];
   for (const stack of stacksOf(program)) {
     const stackWidth = commandWidthOf(stack[0]) + EDGE * (stack.length - 1);
-    const fits = rows.at(-1)?.width + GAP + stackWidth <= width;
-    if (!fits) rows.push({ tiles: [], width: -GAP });
+    const fits = rows.at(-1)?.width + TILE_GAP + stackWidth <= width;
+    if (!fits) rows.push({ tiles: [], width: -TILE_GAP });
     const row = rows.at(-1);
-    stack.forEach((command, at) => row.tiles.push({ command, left: row.width + GAP + EDGE * at }));
-    row.width += GAP + stackWidth;
+    stack.forEach((command, at) =>
+      row.tiles.push({ command, left: row.width + TILE_GAP + EDGE * at }),
+    );
+    row.width += TILE_GAP + stackWidth;
   }
   return rows;
 }
 
 /** The first and last rows to show: enough for 20 presses if `height` allows, with `focus` in them. */
 export function rowsInView(rows, { width, height, focus }) {
-  const wanted = Math.max(2, Math.ceil(ALWAYS_SHOWN / Math.floor((width + GAP) / (1 + GAP))));
+  const wanted = Math.max(
+    2,
+    Math.ceil(ALWAYS_SHOWN / Math.floor((width + TILE_GAP) / (1 + TILE_GAP))),
+  );
   const count = Math.max(1, Math.min(wanted, Math.floor(height / ROW_HEIGHT)));
   const focused = rows.findLastIndex(({ tiles }) => tiles.some(({ command }) => command === focus));
   const first = Math.max(0, focused + 1 - count);

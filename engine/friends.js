@@ -18,6 +18,25 @@ export function friendKnowing(id, program, trainedAt) {
 
 export const UNTRAINED_FRIENDS = perFriend((id) => friendKnowing(id, [], null));
 
+/** A friend in school with the lesson so far. What it knew before stays with it as `oldLesson`. */
+export function inSchool(friend, program) {
+  const known = friend.program.length > 0 && {
+    program: friend.program,
+    trainedAt: friend.trainedAt,
+  };
+  const oldLesson = friend.oldLesson ?? known;
+  return {
+    ...UNTRAINED_FRIENDS[friend.id],
+    program,
+    state: 'inSchool',
+    ...(oldLesson && { oldLesson }),
+  };
+}
+
+/** A pupil as it was before it went to school. */
+export const beforeSchool = ({ id, oldLesson }) =>
+  oldLesson ? friendKnowing(id, oldLesson.program, oldLesson.trainedAt) : UNTRAINED_FRIENDS[id];
+
 /** The id of the friend in school, or null. */
 export function pupilOf(friends) {
   return FRIEND_IDS.find((id) => friends[id].state === 'inSchool') ?? null;

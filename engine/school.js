@@ -1,7 +1,14 @@
 // School: one friend at a time records the presses made, and leaves with a certificate.
 
 import { beckon, HOP, shake } from './cues';
-import { friendKnowing, friendsReachedBy, losesLesson, mergeFriends, pupilOf } from './friends';
+import {
+  friendKnowing,
+  friendsReachedBy,
+  inSchool,
+  losesLesson,
+  mergeFriends,
+  pupilOf,
+} from './friends';
 import { MAX_LESSON_COMMANDS } from './limits';
 import { createTimer } from './timer';
 
@@ -29,7 +36,7 @@ export function createSchool({ store, clock, newId, runner, undo }) {
     runner.stop();
     hideCertificate();
     undo.offer('school', id);
-    update({ id, program: [], state: 'inSchool', trainedAt: null });
+    update(inSchool(store.getState().friends[id], []));
   }
 
   function leave({ id, program }) {

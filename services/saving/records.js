@@ -22,14 +22,19 @@ const Program = v.array(
   ]),
 );
 
+const Lesson = v.object({ program: Program, trainedAt: v.nullable(Finite) });
+
 const Friend = v.pipe(
   v.object({
     id: FriendId,
-    program: Program,
     state: v.picklist(['untrained', 'inSchool', 'trained']),
-    trainedAt: v.nullable(Finite),
+    ...Lesson.entries,
+    oldLesson: v.fallback(Lesson, null),
   }),
   v.check(({ state, program }) => state !== (program.length > 0 ? 'untrained' : 'trained')),
+  v.transform(({ oldLesson, ...friend }) =>
+    oldLesson && friend.state === 'inSchool' ? { ...friend, oldLesson } : friend,
+  ),
 );
 
 const Page = v.pipe(

@@ -1,3 +1,4 @@
+import { beforeSchool } from '../../engine/friends';
 import { createMemoryStorage, isWrite } from '../support/memoryStorage';
 import { beginLaunch, launch } from '../support/playground';
 import { friendsKnowing, storedFriends } from '../support/programs';
@@ -23,6 +24,31 @@ test('an app closed during school reopens in school with the lesson so far', asy
   expect(reopened.state.segments).toEqual([]);
   reopened.press('step');
   expect(reopened.lessonOf('owl')).toBe('monkey, left, step');
+});
+
+test('a pupil’s old lesson is stored until it leaves school', async () => {
+  const storage = createMemoryStorage(storedFriends(LESSONS));
+  const play = await launch(storage);
+  const { monkey } = play.state.friends;
+  play.hold('monkey');
+  play.press('left');
+  await play.settle();
+  expect(beforeSchool((await launch(storage)).state.friends.monkey)).toEqual(monkey);
+  play.hold('monkey');
+  await play.settle();
+  expect(storage.values.get('friends')).not.toContain('oldLesson');
+});
+
+test.each([
+  ['is damaged', 'inSchool', { program: 'step' }],
+  ['is not a pupil’s', 'trained', friendsKnowing(LESSONS).owl],
+])('an old lesson that %s is dropped, and costs nothing else', async (_, state, oldLesson) => {
+  const play = await launch(storageWithMonkey({ state, oldLesson }));
+  expect(play.state.friends.monkey).not.toHaveProperty('oldLesson');
+  expect([play.state.friends.monkey.state, play.lessonOf('monkey')]).toEqual([
+    state,
+    LESSONS.monkey,
+  ]);
 });
 
 test.each(['', '[{"id":"monk', 'null', '42', '{}', '[null, 1, "x", []]'])(

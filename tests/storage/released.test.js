@@ -3,6 +3,7 @@
 
 import { pictureOf } from '../../engine/album';
 import { FRIEND_IDS } from '../../engine/friends';
+import withOldLesson from '../fixtures/storage-v1-old-lesson.json';
 import version1 from '../fixtures/storage-v1.json';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { launch, playground } from '../support/playground';
@@ -33,5 +34,13 @@ test('format version 1 opens whole', async () => {
   ]);
   expect(pages.map(({ certificates }) => textOf(certificates.elephant))).toEqual(
     Array(2).fill('4 monkey, right, color'),
+  );
+});
+
+test('a pupil opens with the lesson so far and its old one', async () => {
+  const play = await launch(createMemoryStorage(withOldLesson));
+  const { state, oldLesson } = play.state.friends.owl;
+  expect([state, play.lessonOf('owl'), textOf(oldLesson.program), play.lessonOf('monkey')]).toEqual(
+    ['inSchool', 'left, 12 monkey', '4 monkey, color', '2 step, 3 right'],
   );
 });

@@ -37,6 +37,12 @@ export function inSchool(friend, program) {
 export const beforeSchool = ({ id, oldLesson }) =>
   oldLesson ? friendKnowing(id, oldLesson.program, oldLesson.trainedAt) : UNTRAINED_FRIENDS[id];
 
+/** A pupil without its last press or, if it has none, as it was before school. */
+export const onePressBack = (pupil) =>
+  pupil.program.length > 0
+    ? { ...pupil, program: pupil.program.slice(0, -1) }
+    : beforeSchool(pupil);
+
 /** The id of the friend in school, or null. */
 export function pupilOf(friends) {
   return FRIEND_IDS.find((id) => friends[id].state === 'inSchool') ?? null;

@@ -4,7 +4,7 @@
 // An offer copies no picture and no lesson. Lessons never change, and a picture only grows, so its
 // array and its length at the time are enough.
 
-import { pupilOf } from './friends';
+import { buttonOf, onePressBack, pupilOf } from './friends';
 import { MAX_OFFERED_SEGMENTS, MAX_OFFERS } from './limits';
 import { createTimer } from './timer';
 
@@ -21,6 +21,16 @@ function withinLimits(offers) {
   if (offers.length <= MAX_OFFERS && segmentCount <= MAX_OFFERED_SEGMENTS) return offers;
   const oldest = lastSchoolIn(offers) === 0 ? 1 : 0;
   return withinLimits(offers.filter((_, at) => at !== oldest));
+}
+
+/** The newest offer. With none left, a pupil's lesson still tells what was pressed last. */
+export function lastOfferOf({ offers, friends }) {
+  const pupil = friends[pupilOf(friends)];
+  if (offers.length > 0 || !pupil) return offers.at(-1);
+  const command = pupil.program.at(-1);
+  return command
+    ? { act: 'press', button: buttonOf(command) }
+    : { act: 'school', button: pupil.id };
 }
 
 export function createUndo({ store, clock, runner }) {
@@ -51,9 +61,18 @@ export function createUndo({ store, clock, runner }) {
     },
 
     takeBack() {
-      const { offers } = store.getState();
-      if (offers.length === 0) return;
-      const { before, unfinished } = offers.at(-1);
+      const { offers, friends, segments, segmentCount, turtle } = store.getState();
+      const pupil = pupilOf(friends);
+      if (offers.length === 0 && !pupil) return;
+      const { before, unfinished } = offers.at(-1) ?? {
+        before: {
+          segments,
+          segmentCount,
+          turtle,
+          friends: { ...friends, [pupil]: onePressBack(friends[pupil]) },
+        },
+        unfinished: [],
+      };
       before.segments.length = before.segmentCount;
       runner.stop({ ...before, turtle: { ...before.turtle, diceCount: 1 }, raked: null });
       runner.finish(unfinished);

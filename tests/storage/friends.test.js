@@ -39,6 +39,30 @@ test('a pupil’s old lesson is stored until it leaves school', async () => {
   expect(storage.values.get('friends')).not.toContain('oldLesson');
 });
 
+test('after a restart the chip leads back, press by press, to the old lesson', async () => {
+  const storage = createMemoryStorage(storedFriends(LESSONS));
+  const play = await launch(storage);
+  const { friends } = play.state;
+  play.hold('monkey');
+  play.press('left, 3 step');
+  await play.settle();
+  const reopened = await launch(storage);
+  const lessons = [1, 2, 3].map(() => (reopened.tap('undo'), reopened.lessonOf('monkey')));
+  expect([lessons, reopened.state.friends]).toEqual([['left', '', LESSONS.monkey], friends]);
+});
+
+test('a slow tap loses no lesson when storage has no room to grow', async () => {
+  const storage = createMemoryStorage(storedFriends(LESSONS));
+  storage.rejects = (operation, key, value) =>
+    operation === 'save' && value.length > storage.values.get(key).length;
+  const play = await launch(storage);
+  for (const act of [() => play.touch('monkey', 800), () => play.tap('undo')]) {
+    act();
+    await play.settle();
+    expect((await launch(storage)).lessonOf('monkey')).toBe(LESSONS.monkey);
+  }
+});
+
 test.each([
   ['is damaged', 'inSchool', { program: 'step' }],
   ['is not a pupil’s', 'trained', friendsKnowing(LESSONS).owl],

@@ -6,7 +6,7 @@ import { useFrameLater } from '../../../components/useFrameLater';
 import { useLayout } from '../../../context/LayoutContext';
 import { useToyState } from '../../../context/ToyContext';
 import { isCanvasInSight } from '../../../engine/state';
-import { OFFERS_END_MS } from '../../../engine/undo';
+import { lastOfferOf, OFFERS_END_MS } from '../../../engine/undo';
 
 const PICTURE = 'Bring back the picture';
 
@@ -17,13 +17,14 @@ const LABELS = {
   press: ({ button }) => `Take back ${labelOf(button)}`,
   school({ button, before }, friends) {
     const name = labelOf(button);
-    if (before.friends[button].state === 'trained') return `Bring back ${name}’s old lesson`;
+    if (friends[button].oldLesson || before?.friends[button].state === 'trained')
+      return `Bring back ${name}’s old lesson`;
     return friends[button].state === 'inSchool' ? `Take ${name} out of school` : PICTURE;
   },
 };
 
 function labelFor(state) {
-  const offer = state.offers.at(-1);
+  const offer = lastOfferOf(state);
   return offer && isCanvasInSight(state) ? LABELS[offer.act](offer, state.friends) : null;
 }
 

@@ -9,14 +9,16 @@ export function perFriend(valueFor) {
   return Object.fromEntries(FRIEND_IDS.map((id) => [id, valueFor(id)]));
 }
 
-/** A friend out of school: trained if it knows anything. */
-export function friendKnowing(id, program, trainedAt) {
-  return program.length > 0
-    ? { id, program, state: 'trained', trainedAt }
-    : { id, program, state: 'untrained', trainedAt: null };
-}
+export const UNTRAINED_FRIENDS = perFriend((id) => ({
+  id,
+  program: [],
+  state: 'untrained',
+  trainedAt: null,
+}));
 
-export const UNTRAINED_FRIENDS = perFriend((id) => friendKnowing(id, [], null));
+/** A friend out of school: trained if it knows anything. */
+export const friendKnowing = (id, program, trainedAt) =>
+  program.length > 0 ? { id, program, state: 'trained', trainedAt } : UNTRAINED_FRIENDS[id];
 
 /** A friend in school with the lesson so far. What it knew before stays with it as `oldLesson`. */
 export function inSchool(friend, program) {
@@ -74,12 +76,31 @@ export function losesLesson(friends, successors) {
   });
 }
 
-/** `stored` friends fill the places of untrained ones. A present pupil stays the only pupil. */
-export function mergeFriends(friends, stored, date) {
-  const merged = perFriend((id) => (friends[id].state === 'untrained' ? stored[id] : friends[id]));
-  const pupil = pupilOf(friends) ?? pupilOf(merged);
-  const isSecondPupil = (id) => merged[id].state === 'inSchool' && id !== pupil;
-  return perFriend((id) =>
-    isSecondPupil(id) ? friendKnowing(id, merged[id].program, date) : merged[id],
-  );
+export const isSameLesson = (a = [], b = []) =>
+  a === b || (a.length === b.length && a.every((command, at) => isSamePress(command, b[at])));
+
+/** Whether two records are the same to a child. Ids and dates do not count. */
+export const isSameFriend = (a, b) =>
+  a.state === b.state &&
+  isSameLesson(a.program, b.program) &&
+  isSameLesson(a.oldLesson?.program, b.oldLesson?.program);
+
+/**
+ * The friends with some `stored` records taken in, except that those in `keptIds` keep their own.
+ * A pupil that does so gets the stored lesson as its old one. There is never a second pupil.
+ */
+export function withStored(friends, stored, keptIds) {
+  const merged = { ...friends };
+  for (const record of stored) {
+    const own = friends[record.id];
+    if (!keptIds.includes(own.id)) merged[own.id] = record;
+    else if (own.state === 'inSchool') merged[own.id] = inSchool(record, own.program);
+  }
+  const pupils = Object.values(merged).filter(({ state }) => state === 'inSchool');
+  const staying = pupils.find(({ id }) => id === pupilOf(friends)) ?? pupils[0];
+  for (const pupil of pupils.filter((other) => other !== staying)) {
+    const { id, program } = pupil;
+    merged[id] = program.length > 0 ? friendKnowing(id, program, null) : beforeSchool(pupil);
+  }
+  return merged;
 }

@@ -1,14 +1,7 @@
 // School: one friend at a time records the presses made, and leaves with a certificate.
 
 import { beckon, HOP, shake } from './cues';
-import {
-  friendKnowing,
-  friendsReachedBy,
-  inSchool,
-  losesLesson,
-  mergeFriends,
-  pupilOf,
-} from './friends';
+import { friendKnowing, friendsReachedBy, inSchool, pupilOf, withStored } from './friends';
 import { MAX_LESSON_COMMANDS } from './limits';
 import { createTimer } from './timer';
 
@@ -73,19 +66,10 @@ export function createSchool({ store, clock, newId, runner, undo }) {
         update({ ...pupil(), program: [...pupil().program, { id: newId(), ...command }] });
     },
 
-    /**
-     * Takes in stored friends. After a failed read they arrive late. A friend taught meanwhile
-     * then keeps its new lesson, and the undo chip offers the stored one.
-     */
-    receive(stored) {
-      const withStored = (friends) => mergeFriends(friends, stored, clock.date());
-      const friends = withStored(store.getState().friends);
-      undo.amendFriends(withStored);
-      if (losesLesson(stored, friends) && !pupil()) {
-        store.setState({ friends: stored });
-        undo.offer('load');
-      }
-      store.setState({ friends });
+    /** Takes in records from storage. The chip forgets all, or it could bring back a stale one. */
+    receive(stored, keptIds = []) {
+      undo.endOffers();
+      store.setState(({ friends }) => ({ friends: withStored(friends, stored, keptIds) }));
     },
   };
 }

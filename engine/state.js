@@ -27,6 +27,7 @@ const freshState = (canvasSize) => ({
   certificate: null, // the id of the friend that is showing off its certificate
 
   offers: [], // oldest first
+  takeBackCount: 0,
   offersMsLeft: null, // null while the chip waits; else the time left when it last stopped or started
 
   pages: [], // oldest first

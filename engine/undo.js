@@ -61,7 +61,7 @@ export function createUndo({ store, clock, runner }) {
     },
 
     takeBack() {
-      const { offers, friends, segments, segmentCount, turtle } = store.getState();
+      const { offers, friends, segments, segmentCount, turtle, takeBackCount } = store.getState();
       const pupil = pupilOf(friends);
       if (offers.length === 0 && !pupil) return;
       const { before, unfinished } = offers.at(-1) ?? {
@@ -74,7 +74,12 @@ export function createUndo({ store, clock, runner }) {
         unfinished: [],
       };
       before.segments.length = before.segmentCount;
-      runner.stop({ ...before, turtle: { ...before.turtle, diceCount: 1 }, raked: null });
+      runner.stop({
+        ...before,
+        turtle: { ...before.turtle, diceCount: 1 },
+        raked: null,
+        takeBackCount: takeBackCount + 1,
+      });
       runner.finish(unfinished);
       setOffers(offers.slice(0, -1));
     },
@@ -107,15 +112,6 @@ export function createUndo({ store, clock, runner }) {
     resume() {
       const { offersMsLeft } = store.getState();
       if (offersMsLeft !== null && !countdown.isSet()) countDown(offersMsLeft);
-    },
-
-    /** Rewrites the friends of every offer, so that taking one back loses none that came since. */
-    amendFriends(amend) {
-      const amended = ({ before, ...offer }) => ({
-        ...offer,
-        before: { ...before, friends: amend(before.friends) },
-      });
-      store.setState(({ offers }) => ({ offers: offers.map(amended) }));
     },
   };
 }

@@ -24,14 +24,14 @@ export function startSaving({ toy, storage, clock }) {
 
   // The buttons wait only for the friends and the count of pages. A failed read is tried again.
   async function launch() {
-    await perform(friends.read, album.findPages, friends.read, album.findPages);
+    await perform(friends.sync, album.findPages, album.findPages);
     await perform(async () => toy.markLoaded(album.unreadCount()));
   }
 
   async function doRound() {
     isRoundWaiting = false;
-    const reads = [friends.read, album.findPages, album.readPages];
-    const writes = [album.removePages, friends.write, album.writePages, album.writeList];
+    const reads = [album.findPages, album.readPages];
+    const writes = [album.removePages, friends.sync, album.writePages, album.writeList];
     const succeeded = await perform(...reads, ...writes);
     await perform(async () => toy.setStorageFailed(!succeeded));
   }
@@ -48,7 +48,13 @@ export function startSaving({ toy, storage, clock }) {
   const unsubscribe = toy.store.subscribe((state, before) => {
     const changed = (...keys) => keys.some((key) => state[key] !== before[key]);
     const retries = state.storageFailed && changed('pressCount', 'foreground');
-    if (retries || changed('friends', 'pages')) requestRound();
+    const hasReturned = changed('foreground') && state.foreground;
+    if (hasReturned) friends.readAgain();
+    // What a take-back brings is old, so it must not outrank a lesson from another tab.
+    if (changed('friends') && !changed('takeBackCount')) {
+      friends.noteChange(state.friends, before.friends);
+    }
+    if (retries || hasReturned || changed('friends', 'pages')) requestRound();
   });
 
   return () => {

@@ -1,10 +1,10 @@
 // The stored formats, which docs/storage.md describes. Reading never throws: damaged text reads
-// as an untrained friend, no page or an empty list.
+// as no friend, no page or an empty list.
 
 import * as v from 'valibot';
 
 import { DICE_COUNTS } from '../../engine/dice';
-import { FRIEND_IDS, perFriend, UNTRAINED_FRIENDS } from '../../engine/friends';
+import { FRIEND_IDS, perFriend } from '../../engine/friends';
 import { isPackedPicture } from '../../engine/packing';
 import { COLOR_COUNT, HEADINGS, PRIMITIVES, STEP_LENGTHS } from '../../engine/turtle';
 
@@ -64,9 +64,10 @@ const jsonOr = (fallback, schema) =>
 
 const readFriendList = jsonOr([], v.array(v.fallback(Friend, null)));
 
+/** The records that are sound. */
 export function readFriends(text) {
   const stored = readFriendList(text);
-  return perFriend((id) => stored.find((friend) => friend?.id === id) ?? UNTRAINED_FRIENDS[id]);
+  return FRIEND_IDS.flatMap((id) => stored.find((friend) => friend?.id === id) ?? []);
 }
 
 export const writeFriends = (friends) => JSON.stringify(FRIEND_IDS.map((id) => friends[id]));

@@ -74,7 +74,7 @@ test('a replay draws what its lesson drew, at any pace and with any take-backs',
       }
       taught.hold('mouse');
       taught.finish();
-      replayed.receiveFriends(taught.state.friends);
+      replayed.receiveFriends(Object.values(taught.state.friends));
       replayed.press('mouse');
       expect(replayed.state.segments).toEqual(taught.state.segments);
     }),

@@ -118,7 +118,7 @@ describe('limits', () => {
       });
     Object.values(friends).forEach((friend) => (friend.program = friend.program.map(counted)));
     const play = playground();
-    play.receiveFriends(friends);
+    play.receiveFriends(Object.values(friends));
     play.start('36 monkey');
     expect(play.finish()).toBe(36);
     expect(looks).toBeLessThan(36 * 50);

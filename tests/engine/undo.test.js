@@ -126,10 +126,7 @@ describe('in school', () => {
 
   test('a pupil from an earlier launch can leave with nothing to offer', () => {
     const play = playground();
-    play.receiveFriends({
-      ...play.state.friends,
-      owl: { ...play.state.friends.owl, state: 'inSchool' },
-    });
+    play.receiveFriends([{ ...play.state.friends.owl, state: 'inSchool' }]);
     play.hold('owl');
     expect(play.state).toMatchObject({ offers: [], friends: { owl: { state: 'untrained' } } });
   });

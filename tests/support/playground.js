@@ -112,7 +112,7 @@ function playWith(clock) {
 /** A loaded toy with no storage. */
 export function playground({ lessons, pages = [] } = {}) {
   const play = playWith(createFakeClock());
-  if (lessons) play.receiveFriends(friendsKnowing(lessons));
+  if (lessons) play.receiveFriends(Object.values(friendsKnowing(lessons)));
   play.markLoaded(0);
   play.receivePages(pages);
   return play;

@@ -13,7 +13,6 @@ const PICTURE = 'Bring back the picture';
 const LABELS = {
   rake: () => PICTURE,
   page: () => 'Bring back the picture and the friends',
-  load: () => 'Bring back the old lessons',
   press: ({ button }) => `Take back ${labelOf(button)}`,
   school({ button, before }, friends) {
     const name = labelOf(button);

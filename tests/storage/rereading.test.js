@@ -1,0 +1,188 @@
+// Friends that are in storage but that the app has not seen.
+
+import * as fc from 'fast-check';
+
+import { FRIEND_IDS } from '../../engine/friends';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { pageOf, scribble, storedAlbum } from '../support/pictures';
+import { beginLaunch, launch } from '../support/playground';
+import { storedFriends } from '../support/programs';
+
+const LESSONS = { monkey: '2 step', owl: 'monkey, left' };
+
+describe('when the read of the friends fails', () => {
+  const failing = (operation, key) => operation === 'load' && key === 'friends';
+
+  async function unread(stored = storedFriends(LESSONS)) {
+    const storage = createMemoryStorage(stored);
+    storage.rejects = failing;
+    const play = await launch(storage);
+    async function recover() {
+      storage.rejects = () => false;
+      play.tap('dice');
+      await play.settle();
+      return launch(storage);
+    }
+    return { play, storage, recover };
+  }
+
+  test('once, it is tried again before any friend can be pressed', async () => {
+    const storage = createMemoryStorage(storedFriends(LESSONS));
+    let failures = 0;
+    storage.rejects = (...call) => failing(...call) && failures++ === 0;
+    const play = beginLaunch(storage);
+    const lessonsAtLoad = [];
+    play.store.subscribe(
+      ({ loaded }) => loaded,
+      () => lessonsAtLoad.push(play.lessonOf('monkey')),
+    );
+    await play.settle();
+    expect([lessonsAtLoad, play.state.storageFailed]).toEqual([[LESSONS.monkey], false]);
+  });
+
+  test('the warning shows until a press brings them in', async () => {
+    const { play, recover } = await unread();
+    expect(play.state.storageFailed).toBe(true);
+    await recover();
+    expect([play.lessonOf('owl'), play.state.storageFailed]).toEqual([LESSONS.owl, false]);
+    expect(play.state.offers).toEqual([]);
+  });
+
+  test('saving a page and tapping it erases no stored lesson, and nor does taking that back', async () => {
+    const { play, storage, recover } = await unread();
+    play.press('step');
+    play.savePage();
+    play.restorePage(play.pageIds[0]);
+    expect((await recover()).lessonOf('monkey')).toBe(LESSONS.monkey);
+    play.tap('undo');
+    await play.settle();
+    expect((await launch(storage)).lessonOf('monkey')).toBe(LESSONS.monkey);
+  });
+
+  test('a lesson taught meanwhile is kept, also if school was taken back after it', async () => {
+    const { play, recover } = await unread();
+    play.teach('monkey', 'left');
+    play.hold('monkey');
+    play.tap('undo');
+    expect(['monkey', 'owl'].map((await recover()).lessonOf)).toEqual(['left', LESSONS.owl]);
+  });
+
+  test('a pupil stays in school, and the chip leads back to its stored lesson', async () => {
+    const { play, recover } = await unread();
+    play.hold('monkey');
+    await recover();
+    expect(play.state.friends.monkey.state).toBe('inSchool');
+    play.tap('undo');
+    expect(play.lessonOf('monkey')).toBe(LESSONS.monkey);
+  });
+
+  test('a stored pupil does not displace the present one', async () => {
+    const friends = storedFriends(LESSONS).friends.replace('"trained"', '"inSchool"');
+    const { play, recover } = await unread({ friends });
+    play.hold('mouse');
+    await recover();
+    expect(play.state.friends).toMatchObject({
+      mouse: { state: 'inSchool' },
+      monkey: { state: 'trained' },
+    });
+  });
+});
+
+describe('with two apps on one storage', () => {
+  async function twoApps() {
+    const page = pageOf('p', scribble(1), { lessons: { ...LESSONS, monkey: 'size' } });
+    const storage = createMemoryStorage({ ...storedFriends(LESSONS), ...storedAlbum([page]) });
+    const storedLessons = async (...ids) => ids.map((await launch(storage)).lessonOf);
+    return { storage, storedLessons, here: await launch(storage), there: await launch(storage) };
+  }
+
+  const teach = (play, ...lesson) => (play.teach(...lesson), play.settle());
+  const comeBack = (play) => (play.setForeground(false), play.setForeground(true), play.settle());
+
+  test('taking turns to teach loses no lesson, with or without leaving the foreground', () => {
+    const turn = fc.tuple(
+      fc.constantFrom('here', 'there'),
+      fc.constantFrom(...FRIEND_IDS),
+      fc.constantFrom('step', '2 left', 'color, 3 step'),
+      fc.boolean(),
+    );
+    return fc.assert(
+      fc.asyncProperty(fc.array(turn, { minLength: 4 }), async (turns) => {
+        const apps = await twoApps();
+        const taught = { ...LESSONS };
+        for (const [app, friend, lesson, returns] of turns) {
+          if (returns) await comeBack(apps[app]);
+          await teach(apps[app], friend, lesson);
+          taught[friend] = lesson;
+          expect(await apps.storedLessons(...Object.keys(taught))).toEqual(Object.values(taught));
+        }
+      }),
+      { numRuns: 50 },
+    );
+  });
+
+  test('coming back takes in a new lesson, and only that ends the history', async () => {
+    const { here, there } = await twoApps();
+    here.press('step, rake');
+    await comeBack(here);
+    expect(here.state.offers).not.toEqual([]);
+    await teach(there, 'owl', 'right');
+    await comeBack(here);
+    expect([here.lessonOf('owl'), here.state.offers]).toEqual(['right', []]);
+  });
+
+  test('a pupil’s way back leads to the newer lesson', async () => {
+    const { here, there, storedLessons } = await twoApps();
+    await teach(there, 'monkey', 'right');
+    here.hold('monkey');
+    await here.settle();
+    here.tap('undo');
+    await here.settle();
+    expect(await storedLessons('monkey')).toEqual(['right']);
+  });
+
+  test.each([
+    ['a page tap', (play) => play.restorePage('p')],
+    ['an empty lesson', (play) => play.teach('monkey', '')],
+  ])('taking back %s brings no stale lesson over a newer one', async (_, act) => {
+    const { here, there, storedLessons } = await twoApps();
+    act(here);
+    await here.settle();
+    await teach(there, 'monkey', 'right');
+    here.tap('undo');
+    await here.settle();
+    expect([here.lessonOf('monkey'), ...(await storedLessons('monkey'))]).toEqual([
+      'right',
+      'right',
+    ]);
+  });
+
+  test('each keeps its own pupil, and neither loses the other’s old lesson', async () => {
+    const { here, there, storedLessons } = await twoApps();
+    for (const [play, pupil] of [
+      [there, 'owl'],
+      [here, 'monkey'],
+    ]) {
+      play.hold(pupil);
+      play.press('color');
+      await play.settle();
+    }
+    expect(here.state.friends).toMatchObject({
+      monkey: { state: 'inSchool' },
+      owl: { state: 'trained' },
+    });
+    for (const play of [there, here]) {
+      play.press('undo, undo');
+      await play.settle();
+    }
+    expect(await storedLessons('monkey', 'owl')).toEqual([LESSONS.monkey, LESSONS.owl]);
+  });
+
+  test('storage that is damaged meanwhile costs no lesson, and the next write mends it', async () => {
+    const { here, storage, storedLessons } = await twoApps();
+    storage.values.set('friends', '[{"id":"monk');
+    await comeBack(here);
+    await teach(here, 'mouse', 'left');
+    expect(await storedLessons('monkey', 'mouse')).toEqual([LESSONS.monkey, 'left']);
+  });
+});

@@ -1,4 +1,4 @@
-// The undo chip, the same on the canvas and in the album. Its ring runs down with the time left.
+// The undo chip, the same beside the drawing and in the album. `children` lie over its arrow.
 
 import Animated from 'react-native-reanimated';
 
@@ -6,22 +6,9 @@ import { useLook } from '../context/LookContext';
 import { ControlPicture } from './art/ControlPicture';
 import { FADE_IN } from './motion';
 import { PictureButton } from './PictureButton';
-import { Ring } from './Ring';
 
-/** `msLeft` is what remains of `fullMs`, or null while the chip waits. */
-export function UndoChip({ label, size, corner, msLeft, fullMs }) {
+export function UndoChip({ label, size, corner, children }) {
   const { colors } = useLook();
-  const fills = [(msLeft ?? fullMs) / fullMs, 0];
-  const countdown = (
-    <Ring
-      key={msLeft}
-      testID="undo-ring"
-      fills={fills}
-      ms={msLeft}
-      size={size}
-      color={colors.blue}
-    />
-  );
   return (
     <Animated.View style={[{ position: 'absolute', ...corner }, FADE_IN]}>
       <PictureButton
@@ -29,7 +16,7 @@ export function UndoChip({ label, size, corner, msLeft, fullMs }) {
         label={label}
         size={size}
         tone={{ backgroundColor: colors.onAccent, borderColor: colors.faintOnPaper }}
-        marks={countdown}
+        marks={children}
       >
         <ControlPicture name="undo" size={size} color={colors.onPaper} />
       </PictureButton>

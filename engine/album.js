@@ -2,7 +2,7 @@
 // their segments packed, so only those being looked at take up room.
 
 import { shake } from './cues';
-import { friendKnowing, losesLesson, perFriend } from './friends';
+import { friendKnowing, perFriend } from './friends';
 import { MAX_PAGES } from './limits';
 import { packSegments, unpackSegments } from './packing';
 import { createTimer } from './timer';
@@ -21,10 +21,9 @@ export const shownIndexOf = ({ pages, shownPageId }) =>
 
 const newestIdIn = (pages) => pages.at(-1)?.id ?? null;
 
-export function createAlbum({ store, clock, newId, drawing, school, undo }) {
+export function createAlbum({ store, clock, newId, drawing, school, history }) {
   const flash = createTimer(clock);
   let flashEndsAt = -Infinity;
-  let restored = null; // the page last brought back, and what it made of the canvas
 
   function pageFrom({ segments, frame, friends, turtle }) {
     return {
@@ -37,11 +36,6 @@ export function createAlbum({ store, clock, newId, drawing, school, undo }) {
       finalTurtle: turtle,
     };
   }
-
-  /** Whether the canvas and the friends are still just a copy of a page in the album. */
-  const isUntouchedPage = (state) =>
-    state.pages.includes(restored?.page) &&
-    ['pictureId', 'segmentCount', 'friends'].every((key) => state[key] === restored[key]);
 
   return {
     showNewest: () => store.setState(({ pages }) => ({ shownPageId: newestIdIn(pages) })),
@@ -59,16 +53,12 @@ export function createAlbum({ store, clock, newId, drawing, school, undo }) {
 
     /** Puts a page on the canvas, and its certificates on the friends. */
     restore(page) {
-      const state = store.getState();
       const friends = perFriend((id) => friendKnowing(id, page.certificates[id], page.createdAt));
-      const replacesWork = state.segmentCount > 0 || losesLesson(state.friends, friends);
-      if (replacesWork && !isUntouchedPage(state)) undo.offer('page');
-
-      drawing.replacePicture({ ...pictureOf(page), turtle: page.finalTurtle });
       school.hideCertificate();
-      store.setState({ friends });
-      const { pictureId, segmentCount } = store.getState();
-      restored = { page, pictureId, segmentCount, friends };
+      history.record({ kind: 'page', button: 'page' }, () => {
+        drawing.replacePicture({ ...pictureOf(page), turtle: page.finalTurtle });
+        store.setState({ friends });
+      });
     },
 
     /** Takes a page out. If it was the one shown, the next takes its place, or else the last. */

@@ -11,7 +11,7 @@ import { USUAL_FRAME } from './viewport';
 
 export const RAKE_MS = 500;
 
-export function createDrawing({ store, clock, runner, school, undo }) {
+export function createDrawing({ store, clock, runner, school, history }) {
   const raking = createTimer(clock);
   let pictureCount = 0;
 
@@ -34,12 +34,12 @@ export function createDrawing({ store, clock, runner, school, undo }) {
     const refusal = school.refusalOf(command) ?? (job ? undefined : nothingToDo(command.friend));
     if (refusal) return refusal;
 
-    if (isInSchool()) undo.offer('press', buttonOf(command));
-    school.record(command);
     school.hideCertificate();
-    undo.startCountdown();
-    if (command.repeat > 1) setDice(1);
-    runner.run(job);
+    history.record({ kind: 'press', button: buttonOf(command) }, () => {
+      school.record(command);
+      if (command.repeat > 1) setDice(1);
+      runner.run(job);
+    });
   }
 
   /** Puts a picture on the canvas, in place of the one there and of any run. */
@@ -76,11 +76,12 @@ export function createDrawing({ store, clock, runner, school, undo }) {
       const { pictureId, segments, segmentCount, frame, turtle } = store.getState();
       let { raked } = store.getState();
       if (segmentCount > 0) {
-        undo.offer('rake');
         raked = { pictureId, segments, segmentCount, frame };
         raking.set(RAKE_MS, () => store.setState({ raked: null }));
       }
-      replacePicture({ segments: [], frame: USUAL_FRAME, turtle: { ...turtle, ...HOME }, raked });
+      history.record({ kind: 'rake', button: 'rake' }, () =>
+        replacePicture({ segments: [], frame: USUAL_FRAME, turtle: { ...turtle, ...HOME }, raked }),
+      );
     },
   };
 }

@@ -66,16 +66,6 @@ export function friendsReachedBy(friends, caller) {
   return [...reached];
 }
 
-/** Whether some lesson of `friends` would be gone if `successors` took their places. */
-export function losesLesson(friends, successors) {
-  return FRIEND_IDS.some((id) => {
-    const [lesson, next] = [friends[id].program, successors[id].program];
-    const isKept =
-      lesson.length === next.length && lesson.every((c, at) => isSamePress(c, next[at]));
-    return lesson.length > 0 && !isKept;
-  });
-}
-
 export const isSameLesson = (a = [], b = []) =>
   a === b || (a.length === b.length && a.every((command, at) => isSamePress(command, b[at])));
 

@@ -7,5 +7,5 @@ export const MAX_CALL_DEPTH = 8;
 export const MAX_PAGES = 200;
 
 // What the undo chip remembers: a full lesson with room to spare, and three full pictures.
-export const MAX_OFFERS = 2_500;
-export const MAX_OFFERED_SEGMENTS = 300_000;
+export const MAX_ACTS = 2_500;
+export const MAX_HISTORY_WEIGHT = 3 * MAX_SEGMENTS;

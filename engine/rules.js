@@ -17,7 +17,7 @@ const RESTING_MS = 2000;
 
 const lengthOf = ({ downAt, at }) => at - downAt;
 
-export function createRules({ store, drawing, school, undo, album, deletion, showView }) {
+export function createRules({ store, drawing, school, history, album, deletion, showView }) {
   const backToDrawing = () => showView('drawing');
 
   function rakeFromAlbum(press) {
@@ -48,7 +48,7 @@ export function createRules({ store, drawing, school, undo, album, deletion, sho
       dice: { down: drawing.rollDice },
       rake: { tap: drawing.rake, hold: () => shake('rake') },
       album: { needsStorage: true, tap: album.save, hold: () => showView('album') },
-      undo: { tap: (press) => (lengthOf(press) < RESTING_MS ? undo.takeBack() : shake('undo')) },
+      undo: { tap: (press) => (lengthOf(press) < RESTING_MS ? history.takeBack() : shake('undo')) },
       info: { tap: () => hint('info'), hold: () => showView('reference'), holdMs: ADULT_GATE_MS },
     },
     album: {

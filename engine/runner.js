@@ -20,6 +20,7 @@ export function createRunner({ store, clock }) {
   const replay = createReplay({ store, clock });
   let jobs = [];
   let dueAt = 0;
+  let onRunEnd = null;
   let signals = pacedSignals();
 
   function nextPrimitive() {
@@ -76,7 +77,7 @@ export function createRunner({ store, clock }) {
   // on instead of catching up.
   function tick() {
     advance(1);
-    if (jobs.length === 0) return;
+    if (jobs.length === 0) return onRunEnd?.();
     dueAt = Math.max(dueAt + TICK_MS, clock.now() + TICK_MS / 2);
     ticker.set(dueAt - clock.now(), tick);
   }
@@ -88,6 +89,9 @@ export function createRunner({ store, clock }) {
   }
 
   return {
+    /** Sets who hears that a run has ticked to its end. */
+    onRunEnd: (listener) => (onRunEnd = listener),
+
     resume: keepTicking,
 
     pause() {
@@ -101,8 +105,8 @@ export function createRunner({ store, clock }) {
       end(changes);
     },
 
-    /** The jobs as they stand, to be finished some other time. */
-    unfinished: () => [...jobs],
+    /** The jobs that have more to do, as they stand. */
+    unfinished: () => jobs.filter((job) => !job.place || advanceJob(job)),
 
     /** Completes the run, or some `unfinished` jobs in its place, in an instant. */
     finish(unfinished = jobs) {

@@ -1,13 +1,20 @@
 // School: one friend at a time records the presses made, and leaves with a certificate.
 
 import { beckon, HOP, shake } from './cues';
-import { friendKnowing, friendsReachedBy, inSchool, pupilOf, withStored } from './friends';
+import {
+  beforeSchool,
+  friendKnowing,
+  friendsReachedBy,
+  inSchool,
+  pupilOf,
+  withStored,
+} from './friends';
 import { MAX_LESSON_COMMANDS } from './limits';
 import { createTimer } from './timer';
 
 export const CERTIFICATE_MS = 2400;
 
-export function createSchool({ store, clock, newId, runner, undo }) {
+export function createSchool({ store, clock, newId, runner, history }) {
   const ceremony = createTimer(clock);
 
   function pupil() {
@@ -26,16 +33,18 @@ export function createSchool({ store, clock, newId, runner, undo }) {
   }
 
   function enter(id) {
-    runner.stop();
     hideCertificate();
-    undo.offer('school', id);
-    update(inSchool(store.getState().friends[id], []));
+    history.record({ kind: 'school', button: id }, () => {
+      runner.stop();
+      update(inSchool(store.getState().friends[id], []));
+    });
   }
 
-  function leave({ id, program }) {
+  function leave(friend) {
+    const { id, program } = friend;
     update(friendKnowing(id, program, clock.date()));
-    if (program.length === 0) return undo.leaveSchoolEmpty();
-    undo.endOffers();
+    if (program.length === 0) return history.recordEmptyLesson(beforeSchool(friend));
+    history.clear();
     store.setState({ certificate: id });
     ceremony.set(CERTIFICATE_MS, () => store.setState({ certificate: null }));
     return { [id]: HOP };
@@ -68,7 +77,7 @@ export function createSchool({ store, clock, newId, runner, undo }) {
 
     /** Takes in records from storage. The chip forgets all, or it could bring back a stale one. */
     receive(stored, keptIds = []) {
-      undo.endOffers();
+      history.clear();
       store.setState(({ friends }) => ({ friends: withStored(friends, stored, keptIds) }));
     },
   };

@@ -26,9 +26,8 @@ const freshState = (canvasSize) => ({
   friends: UNTRAINED_FRIENDS,
   certificate: null, // the id of the friend that is showing off its certificate
 
-  offers: [], // oldest first
+  history: [], // the acts that can be taken back, oldest first
   takeBackCount: 0,
-  offersMsLeft: null, // null while the chip waits; else the time left when it last stopped or started
 
   pages: [], // oldest first
   unreadPageCount: 0, // stored pages that are still being read

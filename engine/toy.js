@@ -5,6 +5,7 @@ import { createAlbum } from './album';
 import { shake, withCues } from './cues';
 import { createDeletion } from './deletion';
 import { createDrawing } from './drawing';
+import { createHistory } from './history';
 import { createPageTouches } from './pageTouches';
 import { createPaging } from './paging';
 import { createPresses } from './presses';
@@ -12,18 +13,17 @@ import { createRules } from './rules';
 import { createRunner } from './runner';
 import { createSchool } from './school';
 import { createToyStore, isCanvasInSight } from './state';
-import { createUndo } from './undo';
 
 export function createToy({ clock, newId, canvasSize }) {
   const store = createToyStore(canvasSize);
   const runner = createRunner({ store, clock });
-  const undo = createUndo({ store, clock, runner });
-  const school = createSchool({ store, clock, newId, runner, undo });
-  const drawing = createDrawing({ store, clock, runner, school, undo });
-  const album = createAlbum({ store, clock, newId, drawing, school, undo });
+  const history = createHistory({ store, runner });
+  const school = createSchool({ store, clock, newId, runner, history });
+  const drawing = createDrawing({ store, clock, runner, school, history });
+  const album = createAlbum({ store, clock, newId, drawing, school, history });
   const deletion = createDeletion({ store, clock, album });
   const paging = createPaging({ store, clock });
-  const rules = createRules({ store, drawing, school, undo, album, deletion, showView });
+  const rules = createRules({ store, drawing, school, history, album, deletion, showView });
   const presses = createPresses({ store, clock, ruleFor, answer });
   const onPageTap = (press) => answer('tap', 'page', press);
   const pageTouches = createPageTouches({ store, paging, onTap: onPageTap });
@@ -59,11 +59,8 @@ export function createToy({ clock, newId, canvasSize }) {
     settlePages();
     store.setState(changes);
     if (store.getState().view !== 'album') album.showNewest();
-    const isInSight = isCanvasInSight(store.getState());
-    for (const part of [runner, undo]) {
-      if (isInSight) part.resume();
-      else part.pause();
-    }
+    if (isCanvasInSight(store.getState())) runner.resume();
+    else runner.pause();
   }
 
   function showView(view) {

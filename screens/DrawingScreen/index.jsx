@@ -11,7 +11,7 @@ import { Certificate } from './components/Certificate';
 import { DrawingControls, RakeAndAlbum } from './components/ControlBar';
 import { FriendsBar } from './components/FriendsBar';
 import { InfoButton } from './components/InfoButton';
-import { OfferChip } from './components/OfferChip';
+import { TakeBackChip } from './components/TakeBackChip';
 
 const DIMMED = 0.3;
 const DIMMING = transition('opacity');
@@ -37,7 +37,7 @@ export default function DrawingScreen() {
       <View style={[StyleSheet.absoluteFill, styles.untouchable, isInAlbum && styles.hidden]}>
         <InfoButton />
       </View>
-      <OfferChip />
+      <TakeBackChip />
       {view === 'drawing' && <Certificate />}
     </View>
   );

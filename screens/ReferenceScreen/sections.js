@@ -10,7 +10,6 @@ import {
   MAX_SEGMENTS,
 } from '../../engine/limits';
 import { COLOR_COUNT, STEP_LENGTHS, TURN_DEG } from '../../engine/turtle';
-import { OFFERS_END_MS } from '../../engine/undo';
 
 const number = (value) => value.toLocaleString('en');
 const seconds = (ms) => `${ms / 1000} seconds`;
@@ -69,7 +68,7 @@ export const BUTTONS = {
     {
       picture: 'undo',
       name: 'Taking back',
-      text: `This chip appears after Rake clears a picture, after a page replaces some work, and in school. Each tap takes back one of those, or one press of the lesson. Outside school it waits until your child draws again, and then goes in ${seconds(OFFERS_END_MS)}.`,
+      text: 'Each tap takes back the last thing done: a turtle button, a friend, Rake, a page from the album, or going to school. The small picture shows which. There is no hurry, but it cannot go back past a finished lesson.',
     },
   ],
 };

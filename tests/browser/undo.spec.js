@@ -3,6 +3,7 @@
 import { pagesOf, storedAlbum } from '../support/pictures';
 import { SQUARE, storedFriends } from '../support/programs';
 import { expect, overlap, test } from './support';
+import { Child } from './support/Child';
 
 test.beforeEach(({ child }) =>
   child.open({
@@ -11,15 +12,10 @@ test.beforeEach(({ child }) =>
   }),
 );
 
-async function takeBack(child) {
-  await child.waitFor('[data-testid=undo]');
-  await child.tap('undo');
-}
-
 test('one tap brings back a lesson that a slow tap erased', async ({ child }) => {
   await child.hold('monkey', 800);
   expect(await child.storedLesson('monkey')).toBe('');
-  await takeBack(child);
+  await child.tap('undo');
   expect([await child.label('monkey'), await child.storedLesson('monkey')]).toEqual([
     'Monkey, trained',
     '2 step, 3 right',
@@ -27,7 +23,9 @@ test('one tap brings back a lesson that a slow tap erased', async ({ child }) =>
   await expect(child.see('undo')).toHaveCount(0);
 });
 
-test('Rake sweeps the picture into the chip, and one tap brings it back', async ({ child }) => {
+test('Rake sweeps the picture into the chip, and it comes back after the later press', async ({
+  child,
+}) => {
   await child.press('owl');
   const picture = await child.lines();
   await child.tap('rake', 'step');
@@ -36,7 +34,8 @@ test('Rake sweeps the picture into the chip, and one tap brings it back', async 
   await child.stillness();
   const [swept, chip] = [await child.boxOf('raked-ink'), await child.boxOf('undo')];
   expect([swept.width < 5, overlap(swept, chip)]).toEqual([true, true]);
-  await takeBack(child);
+  await child.tap('undo');
+  await child.tap('undo');
   expect(await child.lines()).toEqual(picture);
 });
 
@@ -45,32 +44,57 @@ test('one tap brings back the drawing and the friend that a page replaced', asyn
   const picture = await child.lines();
   await child.restore();
   expect(await child.label('owl')).toBe('Owl, untrained');
-  await takeBack(child);
+  await child.tap('undo');
   expect([await child.lines(), await child.storedLesson('owl')]).toEqual([picture, SQUARE]);
 });
 
 test('one tap takes the 13th press off a lesson, with its line', async ({ child }) => {
   await child.hold('mouse');
   await child.tap(...Array(6).fill(['step', 'right']).flat(), 'step');
-  await takeBack(child);
+  await child.tap('undo');
   await expect(child.see('lesson-item')).toHaveCount(12);
   expect(await child.lines()).toHaveLength(6);
   expect(await child.storedLesson('mouse')).toBe(Array(6).fill('step, right').join(', '));
 });
 
-test('the chip waits, and its ring runs down only once the child draws again', async ({
-  child,
-}) => {
-  const spent = () =>
-    child.see('undo-ring').evaluate((ring) => parseFloat(getComputedStyle(ring).strokeDashoffset));
-  await child.press('step, rake');
+test('a wrong arrow is taken back, and not the new picture that it spoiled', async ({ child }) => {
+  await child.press('owl, rake, 2 step');
+  const picture = await child.lines();
+  await child.press('step');
+  expect(await child.label('undo')).toBe('Take back Step');
+  await child.tap('undo');
+  expect(await child.lines()).toEqual(picture);
+});
+
+test('the chip has no clock: two taps undo Color and Rake a minute later', async ({ child }) => {
+  await child.press('owl, rake, color');
   await child.wait(60_000);
-  expect(await spent()).toBe(0);
-  await child.tap('left');
-  await child.wait(2500);
-  expect(await spent()).toBeCloseTo(Math.PI * 45, -1);
-  await child.wait(2500);
-  await expect(child.see('undo')).toHaveCount(0);
+  await child.tap('undo', 'undo');
+  expect(await child.lines()).toHaveLength(4);
+});
+
+test('the way back to an old lesson outlasts a restart', async ({ child }) => {
+  await child.hold('monkey', 800);
+  await child.press('left');
+  await child.open();
+  await child.tap('undo', 'undo');
+  expect([await child.label('monkey'), await child.storedLesson('monkey')]).toEqual([
+    'Monkey, trained',
+    '2 step, 3 right',
+  ]);
+});
+
+test('two tabs that each teach a friend keep both lessons', async ({ child, context }) => {
+  const other = new Child(await context.newPage());
+  await other.open();
+  await other.teach('owl', 'left');
+  await child.page.bringToFront();
+  await expect.poll(() => child.storedLesson('owl')).toBe('left');
+  await child.teach('monkey', 'right');
+  expect([await child.storedLesson('owl'), await child.storedLesson('monkey')]).toEqual([
+    'left',
+    'right',
+  ]);
 });
 
 test('a press in the middle of a call draws in school what it draws on replay', async ({

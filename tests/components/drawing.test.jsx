@@ -125,7 +125,7 @@ test('a screen reader can tap and hold', async () => {
   expect(screen.getAllByRole('button')).toHaveLength(15);
 });
 
-test('the chip tells a screen reader what it would bring back, and brings it back', async () => {
+test('the chip tells a screen reader what it would take back, and takes it back', async () => {
   const app = await renderApp(storedFriends({ monkey: 'step' }));
   app.press('monkey, rake');
   expect(styleOf('raked-ink').animationDuration).toBe(500);
@@ -139,11 +139,12 @@ test('the chip tells a screen reader what it would bring back, and brings it bac
   }
   expect(labels).toEqual([
     'Take back Rotate Left',
-    'Take Owl out of school',
-    'Bring back Monkey’s old lesson',
-    'Bring back the picture',
+    'Take back Owl going to school',
+    'Take back Monkey going to school',
+    'Take back Rake',
+    'Take back Monkey',
   ]);
-  expect([app.lines().length, await app.storedLesson('monkey')]).toEqual([1, 'step']);
+  expect([app.lines().length, await app.storedLesson('monkey')]).toEqual([0, 'step']);
 });
 
 test.each([

@@ -45,7 +45,7 @@ describe('when the read of the friends fails', () => {
     expect(play.state.storageFailed).toBe(true);
     await recover();
     expect([play.lessonOf('owl'), play.state.storageFailed]).toEqual([LESSONS.owl, false]);
-    expect(play.state.offers).toEqual([]);
+    expect(play.state.history).toEqual([]);
   });
 
   test('saving a page and tapping it erases no stored lesson, and nor does taking that back', async () => {
@@ -125,10 +125,10 @@ describe('with two apps on one storage', () => {
     const { here, there } = await twoApps();
     here.press('step, rake');
     await comeBack(here);
-    expect(here.state.offers).not.toEqual([]);
+    expect(here.state.history).not.toEqual([]);
     await teach(there, 'owl', 'right');
     await comeBack(here);
-    expect([here.lessonOf('owl'), here.state.offers]).toEqual(['right', []]);
+    expect([here.lessonOf('owl'), here.state.history]).toEqual(['right', []]);
   });
 
   test('a pupil’s way back leads to the newer lesson', async () => {

@@ -1,14 +1,16 @@
 // The undo chip that keeps a page from being deleted. It lies in the page's corner, far from Rake
 // and clear of the picture's middle.
 
+import { Ring } from '../../../components/Ring';
 import { UndoChip } from '../../../components/UndoChip';
 import { useLayout } from '../../../context/LayoutContext';
-import { gaps } from '../../../context/LookContext';
+import { gaps, useLook } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { isChipShown, UNDO_MS } from '../../../engine/deletion';
 import { usePageBox } from '../hooks/usePageBox';
 
 export function KeepChip() {
+  const { colors } = useLook();
   const { size } = useLayout();
   const page = usePageBox();
   const deletion = useToyState((state) => state.deletion);
@@ -18,8 +20,14 @@ export function KeepChip() {
       label="Keep the picture"
       size={2 * size}
       corner={{ left: page.left + gaps.xs, top: page.top + gaps.xs }}
-      msLeft={deletion.phase === 'counting' ? UNDO_MS : null}
-      fullMs={UNDO_MS}
-    />
+    >
+      <Ring
+        testID="undo-ring"
+        fills={[1, 0]}
+        ms={deletion.phase === 'counting' ? UNDO_MS : 0}
+        size={2 * size}
+        color={colors.blue}
+      />
+    </UndoChip>
   );
 }

@@ -1,0 +1,276 @@
+import { lastActOf } from '../../engine/history';
+import { MAX_ACTS, MAX_LESSON_COMMANDS, MAX_SEGMENTS } from '../../engine/limits';
+import { drawnBy, pageOf, pagesOf, scribble } from '../support/pictures';
+import { playground } from '../support/playground';
+import { SQUARE } from '../support/programs';
+
+const workOf = ({ state: { segments, segmentCount, turtle, frame, friends } }) => ({
+  segments: [...segments],
+  segmentCount,
+  turtle,
+  frame,
+  friends,
+});
+const actsOn = (play) => play.state.history.map(({ button }) => button);
+
+function withWork() {
+  const play = playground({ lessons: { monkey: SQUARE, owl: '2 monkey' }, pages: pagesOf(3) });
+  play.setCanvasSize({ width: 960, height: 480 });
+  play.press('color, size, size, 3 right, 12 step, monkey');
+  return play;
+}
+
+test.each([
+  ['a hold that was meant as a tap', (play) => play.touch('monkey', 800)],
+  ['Rake', (play) => play.tap('rake')],
+  ['Rake in the album', (play) => (play.hold('album'), play.tap('rake'))],
+  ['a page tap', (play) => play.restorePage('p1')],
+  ['school left with an empty lesson', (play) => play.teach('monkey', '')],
+  ['a wrong arrow', (play) => play.tap('step')],
+  ['a friend', (play) => play.press('owl')],
+  ['page taps with nothing between them', (play) => ['p1', 'p3', 'p2'].forEach(play.restorePage)],
+])('one tap takes back %s at any time, with the dice at 1 and the pages untouched', (_, slip) => {
+  const play = withWork();
+  const [work, { pages, history }] = [workOf(play), play.state];
+  play.setDice(4);
+  slip(play);
+  play.clock.advance(60_000);
+  expect(play.clock.alarmCount()).toBe(0);
+  expect(workOf(play)).not.toMatchObject({ segments: work.segments, friends: work.friends });
+  play.tap('undo');
+  expect(workOf(play)).toEqual(work);
+  expect(play.state).toMatchObject({ history, pages, raked: null });
+});
+
+test('a raked picture comes back after the later presses, and costs none of them', () => {
+  const play = playground();
+  play.press('6 step, rake, 2 step, color, step');
+  const counts = [1, 2, 3, 4, 5].map(() => (play.tap('undo'), play.state.segmentCount));
+  expect([counts, lastActOf(play.state)]).toEqual([[2, 2, 0, 6, 0], undefined]);
+});
+
+test('with nothing to take back, the chip does nothing', () => {
+  const play = playground();
+  play.teach('owl', 'step');
+  const work = workOf(play);
+  play.tap('undo');
+  expect(workOf(play)).toEqual(work);
+});
+
+test('taking back a press completes those before it', () => {
+  const play = playground({ lessons: { monkey: SQUARE } });
+  ['monkey', 'monkey', 'monkey', 'undo'].forEach(play.start);
+  expect(play.state).toMatchObject({ busy: false, segmentCount: 8 });
+});
+
+const CUTS = [
+  ['Rake', (play) => play.tap('rake')],
+  ['a page', (play) => play.restorePage('p1')],
+];
+
+test.each([...CUTS, ['school', (play) => play.hold('owl')]])(
+  'a run that %s cut short comes back as it stood, and stays still',
+  (_, cut) => {
+    const play = withWork();
+    play.start('36 step');
+    play.ticks(3);
+    const work = workOf(play);
+    cut(play);
+    play.tap('undo');
+    play.ticks(50);
+    expect(workOf(play)).toEqual(work);
+  },
+);
+
+test.each([
+  [1999, 16],
+  [2000, 0],
+])(
+  'a touch of %i ms on the chip leaves %i lines: a resting palm takes nothing back',
+  (ms, count) => {
+    const play = withWork();
+    play.tap('rake');
+    play.touch('undo', ms);
+    expect(play.state.segmentCount).toBe(count);
+    expect(play.state.cues.undo).toEqual(count > 0 ? undefined : { kind: 'shake' });
+  },
+);
+
+test('Rake sweeps the picture away for half a second, and holds up no press', () => {
+  const play = withWork();
+  const { segments, pictureId } = play.state;
+  play.tap('rake');
+  play.tap('rake');
+  play.tap('step');
+  expect(play.state).toMatchObject({
+    segmentCount: 1,
+    raked: { segments, segmentCount: 16, pictureId },
+  });
+  expect(play.state.pictureId).not.toBe(pictureId);
+  play.clock.advance(500);
+  expect(play.state.raked).toBeNull();
+});
+
+describe('in school', () => {
+  test('the chip leads back press by press, each with its line, to the old lesson', () => {
+    const play = withWork();
+    const stages = [workOf(play)];
+    play.hold('owl');
+    for (const press of ['step', '3 left', 'monkey', 'rake', '2 step']) {
+      stages.push(workOf(play));
+      play.press(press);
+    }
+    play.clock.advance(60_000);
+    while (stages.length > 0) {
+      play.tap('undo');
+      expect(workOf(play)).toEqual(stages.pop());
+    }
+  });
+
+  test('taking back a friend that was still waiting completes the one before it', () => {
+    const play = playground({ lessons: { monkey: SQUARE } });
+    play.hold('owl');
+    ['monkey', 'monkey', 'undo'].forEach(play.start);
+    expect(play.state).toMatchObject({ busy: false, segmentCount: 4 });
+    expect(play.lessonOf('owl')).toBe('monkey');
+  });
+
+  test.each(CUTS)('a lesson that %s cut short comes back with all its lines', (_, cut) => {
+    const play = playground({ pages: pagesOf(1) });
+    play.hold('owl');
+    play.start('12 step');
+    cut(play);
+    play.tap('undo');
+    expect([play.state.segmentCount, play.lessonOf('owl')]).toEqual([12, '12 step']);
+  });
+
+  test('a lesson learned ends the history, so the chip cannot unteach it', () => {
+    const play = withWork();
+    play.teach('monkey', 'left');
+    expect(lastActOf(play.state)).toBeUndefined();
+  });
+
+  test.each([
+    ['monkey', 2],
+    ['mouse', 1],
+  ])('after Rake in %s’s empty lesson, %i taps lead back, and none into school', (friend, taps) => {
+    const play = withWork();
+    const work = workOf(play);
+    play.teach(friend, 'rake');
+    for (let tap = 0; tap < taps; tap++) {
+      expect(play.state.segmentCount).toBe(0);
+      play.tap('undo');
+      expect(play.state.friends).toEqual(work.friends);
+    }
+    expect(workOf(play)).toEqual(work);
+  });
+
+  test('a pupil from an earlier launch that leaves with an empty lesson can get its old one', () => {
+    const earlier = withWork();
+    earlier.hold('owl');
+    earlier.press('left');
+    const play = playground();
+    play.receiveFriends(Object.values(earlier.state.friends));
+    expect(lastActOf(play.state)).toEqual({ kind: 'press', button: 'left' });
+    play.tap('undo');
+    expect(lastActOf(play.state)).toEqual({ kind: 'school', button: 'owl' });
+    play.hold('owl');
+    play.tap('undo');
+    expect([play.lessonOf('owl'), lastActOf(play.state)]).toEqual(['2 monkey', undefined]);
+  });
+});
+
+describe('what changes nothing is no act', () => {
+  test.each([
+    ['Rake on empty paper', (play) => play.press('4 rake')],
+    ['Center in the centre', (play) => play.tap('center')],
+    ['a full turn', (play) => play.press('12 right')],
+    ['a friend that ends as it began', (play) => play.press('owl')],
+    ['the dice', (play) => play.tap('dice')],
+    ['a refused press', (play) => play.tap('mouse')],
+    ['an untrained friend’s empty lesson', (play) => play.teach('mouse', '')],
+  ])('%s', (_, act) => {
+    const play = playground({ lessons: { owl: 'left, right' } });
+    play.press('step, rake');
+    act(play);
+    expect(actsOn(play)).toEqual(['step', 'rake']);
+  });
+
+  test('saving, tapping the page just saved, and deleting it', () => {
+    const play = withWork();
+    const acts = actsOn(play);
+    play.savePage();
+    play.restorePage(play.pageIds.at(-1));
+    play.hold('album');
+    play.hold('rake');
+    play.clock.advance(2600);
+    expect([actsOn(play), play.pageIds.length]).toEqual([acts, 3]);
+  });
+
+  test('but a full turn can be taken back while it turns, and opposite turns one by one', () => {
+    const play = playground();
+    play.press('left, right');
+    play.start('12 left');
+    expect(actsOn(play)).toEqual(['left', 'right', 'left']);
+  });
+
+  test.each([
+    ['no lesson', 'step', ''],
+    ['a lesson with another press', 'step', 'step, 2 right'],
+    ['a lesson with another dice', 'step', 'step, 3 left'],
+    ['a line of another colour', 'color, step, 6 color, color', 'step, 2 left'],
+    ['a turned turtle', 'step, left', 'step, 2 left'],
+  ])('and a page tap over %s is an act', (_, presses, owl) => {
+    const pages = [pageOf('p', drawnBy('step'), { lessons: { owl: 'step, 2 left' } })];
+    const play = playground({ lessons: { owl }, pages });
+    play.press(presses);
+    play.restorePage('p');
+    expect(actsOn(play).at(-1)).toBe('page');
+  });
+});
+
+describe('what the history holds', () => {
+  const pages = [pageOf('full', scribble(MAX_SEGMENTS))];
+
+  test('is never a copy of the picture', () => {
+    const play = playground({ pages });
+    play.restorePage('full');
+    const { segments } = play.state;
+    play.hold('owl');
+    play.press('left, rake');
+    expect(play.state.history.slice(1).map(({ before }) => before.segments === segments)).toEqual([
+      true,
+      true,
+      true,
+    ]);
+  });
+
+  test.each(['rake', 'left'])('is at most three full pictures, with %s between pages', (button) => {
+    const play = playground({ pages });
+    for (let round = 0; round < 5; round++) {
+      play.restorePage('full');
+      play.tap(button);
+    }
+    const pictures = new Set(play.state.history.map(({ before }) => before.segments));
+    pictures.delete(play.state.segments);
+    expect([...pictures].filter(({ length }) => length > 0)).toHaveLength(3);
+  });
+
+  test('is over 500 taps that wait their turn, but not thousands', () => {
+    const play = playground({ lessons: { owl: '36 left' } });
+    for (let tap = 0; tap < 700; tap++) play.tap('owl');
+    expect(play.state.history).toHaveLength(700);
+    for (let tap = 0; tap < 2000; tap++) play.tap('owl');
+    expect(play.state.history.length).toBeLessThan(200);
+  });
+
+  test('is a whole lesson, and past the limit still the way back to the old one', () => {
+    const play = playground({ lessons: { owl: '2 left' } });
+    play.hold('owl');
+    for (let press = 0; press < MAX_LESSON_COMMANDS; press++) play.press('step, rake');
+    expect(play.state.history).toHaveLength(MAX_ACTS);
+    expect(MAX_ACTS).toBeGreaterThan(MAX_LESSON_COMMANDS);
+    while (lastActOf(play.state)) play.tap('undo');
+    expect(play.lessonOf('owl')).toBe('2 left');
+  });
+});

@@ -12,10 +12,10 @@ function walk(turtle, segments, kind) {
   return done.turtle;
 }
 
-/** What some presses draw from a fresh start, with no limit. They may call on `lessons`. */
-export function drawnBy(text, lessons = {}) {
+/** What some presses draw from a `start`, with no limit. They may call on `lessons`. */
+export function drawnBy(text, lessons = {}, start = FRESH_TURTLE) {
   const segments = [];
-  let turtle = FRESH_TURTLE;
+  let turtle = start;
   const follow = (presses) =>
     pressesOf(presses).forEach(({ button, repeat }) => {
       for (let pass = 0; pass < repeat; pass++) {

@@ -1,0 +1,169 @@
+// The history, held against a plain model that replays the remaining acts from the start.
+
+import * as fc from 'fast-check';
+
+import { pictureOf } from '../../engine/album';
+import { perFriend, pupilOf } from '../../engine/friends';
+import { lastActOf } from '../../engine/history';
+import { HOME, PRIMITIVES } from '../../engine/turtle';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { drawnBy, pageOf, storedAlbum } from '../support/pictures';
+import { launch } from '../support/playground';
+import { storedFriends, textOf } from '../support/programs';
+
+// Monkey never goes to school here, so that a call to it is always accepted.
+const lessonsOf = (known) => perFriend((id) => known[id] ?? '');
+const LESSONS = lessonsOf({ monkey: '6 step, left', owl: 'monkey, color' });
+const PAGES = {
+  p1: { ...drawnBy('step'), lessons: LESSONS },
+  p2: { ...drawnBy('size, 3 step, left'), lessons: lessonsOf({ monkey: 'right', mouse: 'step' }) },
+};
+
+const press = fc
+  .tuple(fc.constantFrom('', '', '2 ', '12 '), fc.constantFrom(...PRIMITIVES, 'step', 'monkey'))
+  .map((parts) => parts.join(''));
+const moves = fc.array(
+  fc.oneof(
+    { weight: 4, arbitrary: fc.record({ press }) },
+    { weight: 2, arbitrary: fc.constant({ tap: 'undo' }) },
+    fc.constant({ tap: 'rake' }),
+    fc.record({ page: fc.constantFrom('p1', 'p2') }),
+    fc.record({ hold: fc.constantFrom('owl', 'mouse') }),
+  ),
+  { maxLength: 40, size: 'max' },
+);
+
+async function launched() {
+  const pages = Object.entries(PAGES).map(([id, page]) => pageOf(id, page, page));
+  const storage = createMemoryStorage({ ...storedAlbum(pages), ...storedFriends(LESSONS) });
+  return { storage, play: await launch(storage) };
+}
+
+function make(play, move) {
+  if (move.press) play.start(move.press);
+  if (move.tap) play.tap(move.tap);
+  if (move.page) play.restorePage(move.page);
+  if (move.hold) play.hold(pupilOf(play.state.friends) ?? move.hold);
+}
+
+const worldOf = ({ state: { segments, turtle, friends }, lessonOf }) => ({
+  segments: [...segments],
+  turtle,
+  lessons: perFriend(lessonOf),
+  pupil: pupilOf(friends),
+});
+
+function after(world, move) {
+  const { segments, turtle, lessons, pupil } = world;
+  if (move.tap) return { ...world, segments: [], turtle: { ...turtle, ...HOME } };
+  if (move.page) return { ...PAGES[move.page], pupil: null };
+  const emptied = move.hold ?? move.emptied;
+  if (emptied)
+    return { ...world, lessons: { ...lessons, [emptied]: '' }, pupil: move.hold ?? null };
+  const drawn = drawnBy(move.press, lessons, turtle);
+  const taught = pupil && { [pupil]: [lessons[pupil], move.press].filter(Boolean).join(', ') };
+  return {
+    ...world,
+    segments: [...segments, ...drawn.segments],
+    turtle: drawn.turtle,
+    lessons: { ...lessons, ...taught },
+  };
+}
+
+function createModel(start) {
+  let acts = [];
+  const replay = (list = acts) => list.reduce(after, start);
+  return {
+    replay,
+    hasActs: () => acts.length > 0,
+    make(move) {
+      const { pupil, lessons } = replay();
+      if (move.tap === 'undo') acts.pop();
+      else if (move.page && acts.at(-1)?.page) acts.splice(-1, 1, move);
+      else if (!move.hold || !pupil) acts.push(move);
+      else if (lessons[pupil]) [start, acts] = [{ ...replay(), pupil: null }, []];
+      else {
+        acts.splice(
+          acts.findLastIndex(({ hold }) => hold),
+          1,
+        );
+        acts.push({ emptied: pupil });
+      }
+      if (JSON.stringify(replay()) === JSON.stringify(replay(acts.slice(0, -1)))) acts.pop();
+    },
+  };
+}
+
+test('the ink, turtle and friends are those of the acts that remain', () =>
+  fc.assert(
+    fc.asyncProperty(moves, async (all) => {
+      const { play } = await launched();
+      const model = createModel(worldOf(play));
+      for (const move of all) {
+        make(play, move);
+        play.finish();
+        model.make(move);
+        expect([worldOf(play), Boolean(lastActOf(play.state))]).toEqual([
+          model.replay(),
+          model.hasActs(),
+        ]);
+      }
+    }),
+  ));
+
+test('at any pace, taking everything back gives the state at which the history began', () =>
+  fc.assert(
+    fc.asyncProperty(moves, fc.infiniteStream(fc.nat(300)), async (all, pauses) => {
+      const { play } = await launched();
+      play.setCanvasSize({ width: 480, height: 960 });
+      const first = [worldOf(play), play.state.frame];
+      for (const move of all) {
+        const { pupil, lessons } = worldOf(play);
+        const wouldGraduate = move.hold && lessons[pupil];
+        if (!wouldGraduate) make(play, move);
+        play.clock.advance(pauses.next().value);
+      }
+      while (lastActOf(play.state)) play.tap('undo');
+      expect([worldOf(play), play.state.frame]).toEqual(first);
+    }),
+  ));
+
+test('a kill at any point in school leaves both the lesson so far and the old one', () =>
+  fc.assert(
+    fc.asyncProperty(moves, async (all) => {
+      const { play, storage } = await launched();
+      const oldLessons = new Map(); // by the pupil's record, since a take-back may lead into school again
+      let oldLesson;
+      for (const move of [{ hold: 'owl' }, ...all]) {
+        if (move.hold) oldLesson = play.lessonOf(move.hold);
+        make(play, move);
+        await play.settle();
+        const pupil = play.state.friends[pupilOf(play.state.friends)];
+        if (!pupil) continue;
+        oldLessons.set(pupil, (oldLesson = oldLessons.get(pupil) ?? oldLesson));
+        const reopened = await launch(createMemoryStorage(Object.fromEntries(storage.values)));
+        expect(reopened.lessonOf(pupil.id)).toBe(textOf(pupil.program));
+        while (lastActOf(reopened.state)) reopened.tap('undo');
+        expect(reopened.lessonOf(pupil.id)).toBe(oldLesson);
+      }
+    }),
+    { numRuns: 40 },
+  ));
+
+test('a picture and friends that were taken back save and reopen whole', () =>
+  fc.assert(
+    fc.asyncProperty(moves, async (all) => {
+      const { play, storage } = await launched();
+      for (const move of all) {
+        make(play, move);
+        if (move.tap !== 'undo' || play.state.segmentCount === 0) continue;
+        play.finish();
+        play.savePage();
+        await play.settle();
+        const { state: reopened } = await launch(storage);
+        expect(pictureOf(reopened.pages.at(-1)).segments).toEqual(play.state.segments);
+        expect(reopened.friends).toEqual(play.state.friends);
+      }
+    }),
+    { numRuns: 40 },
+  ));

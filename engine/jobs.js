@@ -39,9 +39,13 @@ function placeAfter(lessonOf, { commands, index, passesLeft, caller }) {
   return caller && placeAfter(lessonOf, caller);
 }
 
+// Waiting taps share one lookup, so a long queue holds no more lessons than a short one.
+const lookups = new WeakMap();
+
 /** A job that has not begun, or null if the command comes to nothing. */
 export function jobFor(command, friends) {
-  const { prune, lessonOf } = withoutEmptyCalls(friends);
+  if (!lookups.has(friends)) lookups.set(friends, withoutEmptyCalls(friends));
+  const { prune, lessonOf } = lookups.get(friends);
   return prune([command], 0).length > 0 ? { command, lessonOf, place: null, done: 0 } : null;
 }
 

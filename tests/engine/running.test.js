@@ -1,7 +1,8 @@
+import { jobFor } from '../../engine/jobs';
 import { MAX_SEGMENTS } from '../../engine/limits';
 import { headingOf, joins, lengthOf, pageOf, scribble } from '../support/pictures';
 import { playground } from '../support/playground';
-import { friendsKnowing, SQUARE, textOf } from '../support/programs';
+import { friendsKnowing, programOf, SQUARE, textOf } from '../support/programs';
 
 describe('a run', () => {
   test('performs one primitive every 60 ms, and leaves no timer behind', () => {
@@ -122,6 +123,12 @@ describe('limits', () => {
     play.start('36 monkey');
     expect(play.finish()).toBe(36);
     expect(looks).toBeLessThan(36 * 50);
+  });
+
+  test('taps that wait their turn share their lessons', () => {
+    const friends = friendsKnowing({ owl: 'step' });
+    const [first, second] = programOf('owl, 2 owl').map((command) => jobFor(command, friends));
+    expect(first.lessonOf('owl', 1)).toBe(second.lessonOf('owl', 1));
   });
 
   test('five friends nest to depth five', () => {

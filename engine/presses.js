@@ -3,20 +3,18 @@
 //
 // A touch is { id, x, y, at }. The press that a rule is given is { x, y, downAt, at }.
 
+import { createBursts } from './bursts';
 import { createTimer } from './timer';
 
 // Longer than the usual half second, because a hold can erase a lesson.
 export const LONG_PRESS_MS = 700;
-
-const DOUBLE_TAP_MS = 600;
-const SAME_PLACE_PT = 40;
 
 // A timer later than this means a stall, and the finger's lift may be waiting behind it.
 const STALL_MS = 50;
 
 export function createPresses({ store, clock, ruleFor, answer }) {
   let fingers = []; // oldest first
-  let viewChangingTap = null;
+  const bursts = createBursts();
 
   function publish() {
     const [held, holding] = [{}, {}];
@@ -56,12 +54,6 @@ export function createPresses({ store, clock, ruleFor, answer }) {
     );
   }
 
-  function isSecondTap(button, { x, y, at }) {
-    const first = viewChangingTap;
-    if (!first || at >= first.at + DOUBLE_TAP_MS) return false;
-    return button === first.button || Math.hypot(x - first.x, y - first.y) <= SAME_PLACE_PT;
-  }
-
   return {
     down(button, touch) {
       // A held key repeats under one id.
@@ -69,21 +61,22 @@ export function createPresses({ store, clock, ruleFor, answer }) {
       const { id, x, y, at } = touch;
       const finger = { button, id, x, y, downAt: at, timer: createTimer(clock) };
       const rule = ruleFor(button);
-      const isIgnored = isSecondTap(button, touch);
-      finger.isAnswered = isIgnored || !rule?.tap;
-      if (rule?.hold && !isIgnored) {
+      finger.isInBurst = bursts.takes(button, touch);
+      finger.isAnswered = finger.isInBurst || !rule?.tap;
+      if (rule?.hold && !finger.isInBurst) {
         finger.hold = { from: at, ms: rule.holdMs ?? LONG_PRESS_MS };
         awaitHold(finger, Math.max(at + finger.hold.ms - clock.now(), STALL_MS));
       }
       fingers.push(finger);
       publish();
-      if (!isIgnored && !rule?.tap) answer('down', button, pressOf(finger, at));
+      if (!finger.isInBurst && !rule?.tap) answer('down', button, pressOf(finger, at));
     },
 
     up(button, touch) {
       const finger = find(button, touch);
       if (!finger) return;
       const { isAnswered, hold, downAt } = finger;
+      if (finger.isInBurst) bursts.renew(touch.at);
       remove([finger]);
       if (isAnswered) return;
       if (hold && touch.at - downAt >= hold.ms) completeHold(finger, touch.at);
@@ -99,9 +92,10 @@ export function createPresses({ store, clock, ruleFor, answer }) {
       publish();
     },
 
-    /** A tap has changed the view. If it was half of a double tap, the other half does nothing. */
-    ignoreSecondTap(button, press) {
-      viewChangingTap = { button, ...press };
+    /** A press has changed the view, so the rest of its burst does nothing. */
+    beginBurst(button, press) {
+      bursts.begin(button, press);
+      fingersOn(button).forEach((finger) => (finger.isInBurst = true));
     },
   };
 }

@@ -38,8 +38,8 @@ export function createToy({ clock, newId, canvasSize }) {
     const rule = ruleFor(button);
     const isRefused = !rule?.[gesture] || (rule.needsStorage && !loaded);
     const cues = isRefused ? shake(button) : rule[gesture](press);
-    if (gesture !== 'hold' && store.getState().view !== view)
-      presses.ignoreSecondTap(button, press);
+    if (view !== 'drawing' && store.getState().view === 'drawing')
+      presses.beginBurst(button, press);
     store.setState((state) => ({
       pressCount: state.pressCount + 1,
       cues: withCues(state.cues, cues ?? {}),

@@ -121,13 +121,10 @@ test('two fingers drumming are all taps: they send no friend to school and open 
   await expect(child.see('reference')).toHaveCount(0);
 });
 
-test('a double tap on the red button leaves the album, and saves nothing', async ({ child }) => {
+test('a burst of taps on the red button leaves the album, and saves nothing', async ({ child }) => {
   await child.press('step, album');
   await child.openAlbum();
-  await child.tap('album');
-  await child.wait(300);
-  await child.tap('album');
-  await child.wait(500);
+  await child.tapAgainAndAgain('album', 5);
   await expect(child.see('album-view')).toHaveCount(0);
   expect(await child.stored('album')).toHaveLength(1);
 });
@@ -146,6 +143,14 @@ test('a double tap on Back does not press Monkey underneath', async ({ child }) 
   expect(await child.lines()).toEqual([]);
   await child.tap(spot);
   await child.watchUntilStill();
+  expect(await child.lines()).toHaveLength(1);
+});
+
+test('a burst of taps on Back takes nothing back on a phone', async ({ child }) => {
+  await child.resize({ width: 320, height: 568 });
+  await child.press('step');
+  await child.hold('info', 3100);
+  await child.tapAgainAndAgain('back', 5);
   expect(await child.lines()).toHaveLength(1);
 });
 

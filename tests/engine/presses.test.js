@@ -188,7 +188,31 @@ describe('each finger is timed by itself', () => {
   });
 });
 
-describe('a double tap that changes the view counts once', () => {
+describe('a burst of taps that changes the view counts once', () => {
+  test.each([
+    ['taps', [50, 50, 50, 50, 50]],
+    ['slow taps', [50, 650, 650]],
+    ['a hold that bounces', [3000, 20]],
+  ])('%s on the red button: the album closes and nothing is saved', (_, lengths) => {
+    const play = playground();
+    play.press('step');
+    play.hold('album');
+    for (const ms of lengths) {
+      play.touch('album', ms);
+      play.clock.advance(599);
+    }
+    expect(play.state).toMatchObject({ view: 'drawing', pages: [] });
+  });
+
+  test('drumming that wanders from Back onto the chip takes nothing back', () => {
+    const play = playground();
+    play.press('step');
+    play.hold('info');
+    play.touch('back', 900, { x: 0, y: 0 });
+    for (const x of [30, 60, 90, -30]) play.touch('undo', 500, { x, y: 0 });
+    expect(play.state.segmentCount).toBe(1);
+  });
+
   test.each([
     [599, 0],
     [600, 1],

@@ -147,6 +147,15 @@ export class Child {
     }
   }
 
+  /** Taps one place, whatever comes to lie there. */
+  async tapAgainAndAgain(target, taps) {
+    const point = await this.pointOf(target);
+    for (let tap = 0; tap < taps; tap++) {
+      await this.tap(point);
+      await this.wait(350);
+    }
+  }
+
   /** Drags across half of the album, towards the 'next' or the 'previous' page, and stays down. */
   async drag(direction, id = 0) {
     const { x, y, width, height } = await this.boxOf('canvas');

@@ -1,9 +1,10 @@
 // Turns the fingers on buttons into downs, taps and holds. Each finger is timed by itself, by when
 // it really landed and lifted, which a stalled app may hear of much later.
 //
-// A touch is { id, x, y, at }. The press that a rule is given is { x, y, downAt, at }.
+// A touch is { id, x, y, at }. The press that a rule is given is { x, y, downAt, at }, and
+// `isCrowded` if its button had another finger on it meanwhile, or had only just lost one.
 
-import { createBursts } from './bursts';
+import { BURST_GAP_MS, createBursts } from './bursts';
 import { createTimer } from './timer';
 
 // Longer than the usual half second, because a hold can erase a lesson.
@@ -14,6 +15,7 @@ const STALL_MS = 50;
 
 export function createPresses({ store, clock, ruleFor, answer }) {
   let fingers = []; // oldest first
+  const liftedAt = {}; // when each button last lost a finger
   const bursts = createBursts();
 
   function publish() {
@@ -30,15 +32,16 @@ export function createPresses({ store, clock, ruleFor, answer }) {
     finger.timer.cancel();
   }
 
-  function remove(gone) {
+  function remove(gone, at) {
     gone.forEach(dismiss);
+    gone.forEach(({ button }) => (liftedAt[button] = at));
     fingers = fingers.filter((finger) => !gone.includes(finger));
     publish();
   }
 
   const fingersOn = (button) => fingers.filter((finger) => finger.button === button);
   const find = (button, touch) => fingersOn(button).find(({ id }) => id === touch.id);
-  const pressOf = ({ x, y, downAt }, at) => ({ x, y, downAt, at });
+  const pressOf = ({ x, y, downAt, isCrowded }, at) => ({ x, y, downAt, at, isCrowded });
 
   // Two fingers held on a friend are one hold. Two holds would end the school that they began.
   function completeHold(finger, at) {
@@ -68,6 +71,8 @@ export function createPresses({ store, clock, ruleFor, answer }) {
         awaitHold(finger, Math.max(at + finger.hold.ms - clock.now(), STALL_MS));
       }
       fingers.push(finger);
+      const isCrowded = fingersOn(button).length > 1 || at < liftedAt[button] + BURST_GAP_MS;
+      fingersOn(button).forEach((one) => (one.isCrowded = isCrowded));
       publish();
       if (!finger.isInBurst && !rule?.tap) answer('down', button, pressOf(finger, at));
     },
@@ -77,14 +82,14 @@ export function createPresses({ store, clock, ruleFor, answer }) {
       if (!finger) return;
       const { isAnswered, hold, downAt } = finger;
       if (finger.isInBurst) bursts.renew(touch.at);
-      remove([finger]);
+      remove([finger], touch.at);
       if (isAnswered) return;
       if (hold && touch.at - downAt >= hold.ms) completeHold(finger, touch.at);
       else answer('tap', button, pressOf(finger, touch.at));
     },
 
     /** The presses on a button end with no effect. */
-    cancel: (button) => remove(fingersOn(button)),
+    cancel: (button) => remove(fingersOn(button), clock.now()),
 
     /** The fingers that are down do nothing more, though they still show. */
     dismissAll() {

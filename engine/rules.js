@@ -21,7 +21,8 @@ export function createRules({ store, drawing, school, history, album, deletion, 
   const backToDrawing = () => showView('drawing');
 
   function rakeFromAlbum(press) {
-    if (lengthOf(press) >= ABANDONED_DELETE_MS) return hint('rake');
+    // A bounce or a second finger belongs to a delete too.
+    if (press.isCrowded || lengthOf(press) >= ABANDONED_DELETE_MS) return hint('rake');
     drawing.rake();
     backToDrawing();
   }

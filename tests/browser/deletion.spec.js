@@ -100,10 +100,27 @@ test('a page is kept if the app is killed before the chip runs out', async ({ ch
   expect(await child.stored('album')).toHaveLength(3);
 });
 
+test('a second finger on Rake, or a bounce, leaves the drawing and the deletion alone', async ({
+  child,
+}) => {
+  await child.down('rake', 1);
+  await child.wait(900);
+  await child.tap('rake');
+  await child.up(1);
+  await child.wait(40);
+  await child.tap('rake');
+  await child.wait(3000);
+  expect([await child.label('album-view'), (await child.lines()).length]).toEqual([
+    'Picture 2 of 2',
+    1,
+  ]);
+});
+
 test('half a second on Rake hints at holding, and a quick tap rakes', async ({ child }) => {
   await child.hold('rake', 500);
   await expect(child.see('hint-rake')).toHaveCount(1);
   expect([await child.pageInView(), (await child.lines()).length]).toEqual([2, 1]);
+  await child.wait(600);
   await child.tap('rake');
   await expect(child.see('album-view')).toHaveCount(0);
   expect([await child.lines(), (await child.stored('album')).length]).toEqual([[], 3]);

@@ -105,6 +105,38 @@ test.each([
   expect(play.state.cues.rake).toEqual(cue);
 });
 
+test.each([
+  ['a bounce after a hold', (play) => (play.touch('rake', 900), play.clock.advance(599))],
+  ['a bounce after an abandoned hold', (play) => play.touch('rake', 500)],
+  [
+    'the last of many bounces',
+    (play) => [900, 300, 300, 300].forEach((ms) => play.touch('rake', ms)),
+  ],
+  ['a second finger early in a hold', (play) => play.down('rake', { id: 1 })],
+  [
+    'a second finger late in one',
+    (play) => (play.down('rake', { id: 1 }), play.clock.advance(3000)),
+  ],
+])('%s does not clear the drawing', (_, before) => {
+  const play = browsing();
+  before(play);
+  play.touch('rake', 30);
+  expect(play.state).toMatchObject({ view: 'album', segmentCount: 1 });
+});
+
+test('nor does a finger that hands Rake over to another, but a tap 600 ms after a hold does', () => {
+  const play = browsing();
+  play.down('rake');
+  play.down('rake', { id: 1 });
+  play.up('rake');
+  play.clock.advance(700);
+  play.up('rake', { id: 1 });
+  expect(play.state).toMatchObject({ segmentCount: 1, deletion: { phase: 'wiggling' } });
+  play.clock.advance(600);
+  play.touch('rake', 30);
+  expect(play.state).toMatchObject({ view: 'drawing', segmentCount: 0 });
+});
+
 test('a Rake press does not carry over when another finger opens or closes the album', () => {
   const play = browsing();
   play.down('rake');

@@ -139,7 +139,7 @@ test('a double tap on Back does not press Monkey underneath', async ({ child }) 
   await child.tap(spot);
   await child.wait(300);
   await child.tap(spot);
-  await child.wait(400);
+  await child.wait(600);
   expect(await child.lines()).toEqual([]);
   await child.tap(spot);
   await child.watchUntilStill();

@@ -12,7 +12,7 @@ export const WIGGLE_MS = 600;
 export const UNDO_MS = 2000;
 export const SWEEP_MS = 500;
 
-// A page tap this soon after the chip has gone was meant for the chip.
+// A page tap this soon after the chip has gone, or after another such tap, was meant for the chip.
 const LATE_TAP_MS = 1500;
 
 export const isChipShown = (deletion) => ['waiting', 'counting'].includes(deletion?.phase);
@@ -22,6 +22,10 @@ export function createDeletion({ store, clock, album }) {
   const timer = createTimer(clock);
   const current = () => store.getState().deletion;
   let decidedAt = -Infinity; // when a page was last spared or swept
+  let reachedAt = -Infinity; // the same, or when a late tap last reached for the chip
+
+  const isReachingForChip = ({ downAt }) =>
+    isPending(current()) || downAt < reachedAt + LATE_TAP_MS;
 
   function enter(phase, details) {
     store.setState({ deletion: { ...current(), ...details, phase } });
@@ -46,7 +50,7 @@ export function createDeletion({ store, clock, album }) {
   function sweep() {
     const { page } = current();
     const { shownPageId, turning } = store.getState();
-    decidedAt = clock.now();
+    decidedAt = reachedAt = clock.now();
     enter('swept', { wasShown: shownPageId === page.id && !turning });
     album.remove(page);
     timer.set(SWEEP_MS, clear);
@@ -67,16 +71,21 @@ export function createDeletion({ store, clock, album }) {
 
     undo() {
       if (!isPending(current())) return;
-      decidedAt = clock.now();
+      decidedAt = reachedAt = clock.now();
       clear();
     },
 
     /** Whether a tap on a page is to be taken as a tap on the chip. */
-    isReachingForChip: ({ downAt }) => isPending(current()) || downAt < decidedAt + LATE_TAP_MS,
+    isReachingForChip,
+
+    /** Hears of every short touch on the pages, so that drumming never outlasts the guard. */
+    noteShortTouch(press) {
+      if (isReachingForChip(press)) reachedAt = press.at;
+    },
 
     /** Ends a deletion at any phase. A page that has not been swept is kept. */
     dismiss() {
-      decidedAt = -Infinity;
+      decidedAt = reachedAt = -Infinity;
       clear();
     },
   };

@@ -10,7 +10,8 @@ const TURNING_SHARE = 0.2;
 const FLICK_PT = 40;
 const FLICK_PT_PER_MS = 0.25;
 
-export function createPageTouches({ store, paging, onTap }) {
+/** `onShortTouch` hears of every one that turns no page, and `onTap` only of the clean ones. */
+export function createPageTouches({ store, paging, onShortTouch, onTap }) {
   const fingers = new Map();
   let drag = null; // { finger, since }
 
@@ -62,9 +63,13 @@ export function createPageTouches({ store, paging, onTap }) {
     up(touch) {
       const finger = fingers.get(touch.id);
       if (!fingers.delete(touch.id)) return;
-      if (drag?.finger === finger) return endDrag(directionOf(drag, touch));
-      const { x, y, downAt, mayTap } = finger;
-      if (mayTap && !isResting(finger, touch.at)) onTap({ x, y, downAt, at: touch.at });
+      const isDragging = drag?.finger === finger;
+      const direction = isDragging ? directionOf(drag, touch) : 0;
+      if (isDragging) endDrag(direction);
+      if (direction !== 0 || isResting(finger, touch.at)) return;
+      const press = { x: finger.x, y: finger.y, downAt: finger.downAt, at: touch.at };
+      onShortTouch(press);
+      if (finger.mayTap) onTap(press);
     },
 
     /** Forgets every finger. Pages that were being dragged slide back. */

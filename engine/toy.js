@@ -26,7 +26,12 @@ export function createToy({ clock, newId, canvasSize }) {
   const rules = createRules({ store, drawing, school, history, album, deletion, showView });
   const presses = createPresses({ store, clock, ruleFor, answer });
   const onPageTap = (press) => answer('tap', 'page', press);
-  const pageTouches = createPageTouches({ store, paging, onTap: onPageTap });
+  const pageTouches = createPageTouches({
+    store,
+    paging,
+    onTap: onPageTap,
+    onShortTouch: deletion.noteShortTouch,
+  });
 
   function ruleFor(button) {
     return rules[store.getState().view][button];

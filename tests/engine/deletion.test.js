@@ -193,6 +193,38 @@ describe('reaching for the chip never restores a page', () => {
     play.clock.advance(1499);
     play.slide(0, 1);
     expect(play.state.view).toBe('album');
+    play.clock.advance(1500);
+    play.slide(0);
+    expect(play.state.view).toBe('drawing');
+  });
+
+  test.each([
+    ['one finger', (play) => play.slide(0, 100)],
+    ['a finger that slips', (play) => play.slide(30, 100)],
+    [
+      'two fingers',
+      (play) => (play.onPage('down', { id: 1 }), play.slide(0), play.onPage('up', { id: 1 })),
+    ],
+  ])('drumming on with %s restores nothing until there has been a rest', (_, beat) => {
+    const play = withChipShowing();
+    play.tap('undo');
+    for (let beats = 0; beats < 5; beats++) {
+      beat(play);
+      play.clock.advance(1499);
+    }
+    play.slide(0);
+    expect(play.state.view).toBe('album');
+    play.clock.advance(1500);
+    play.slide(0);
+    expect(play.state.view).toBe('drawing');
+  });
+
+  test('a swipe does not make the child wait any longer', () => {
+    const play = withChipShowing();
+    play.tap('undo');
+    play.clock.advance(1200);
+    play.slide(200);
+    play.clock.advance(300);
     play.slide(0);
     expect(play.state.view).toBe('drawing');
   });

@@ -1,9 +1,15 @@
 // Turns the fingers on the album's pages into swipes and taps, each finger by itself. One finger
 // drags at a time, so a resting one neither slows a swipe nor keeps the pages from settling.
 
+import { createTimer } from './timer';
+
 const DRAG_PT = 20;
 const WOBBLE_PT = 30;
 const SLOWEST_TAP_MS = 1000;
+
+// A dragging finger that moves no further than this for so long has come to rest.
+const STILL_PT = 8;
+const STILL_MS = 1000;
 
 // A page turns for a drag across a fifth of it, or for a short and quick flick.
 const TURNING_SHARE = 0.2;
@@ -11,9 +17,10 @@ const FLICK_PT = 40;
 const FLICK_PT_PER_MS = 0.25;
 
 /** `onShortTouch` hears of every one that turns no page, and `onTap` only of the clean ones. */
-export function createPageTouches({ store, paging, onShortTouch, onTap }) {
+export function createPageTouches({ store, clock, paging, onShortTouch, onTap }) {
   const fingers = new Map();
-  let drag = null; // { finger, since }
+  const stillness = createTimer(clock);
+  let drag = null; // { finger, since, movedTo }
 
   const isResting = (finger, now) => now - finger.downAt > SLOWEST_TAP_MS;
   const shareOf = (dx) => -dx / store.getState().canvasSize.width;
@@ -21,6 +28,7 @@ export function createPageTouches({ store, paging, onShortTouch, onTap }) {
 
   function endDrag(direction) {
     drag = null;
+    stillness.cancel();
     paging.turn(direction);
   }
 
@@ -34,8 +42,19 @@ export function createPageTouches({ store, paging, onShortTouch, onTap }) {
   function beginDrag(finger, now) {
     finger.mayDrag = false;
     if (drag && !(isResting(drag.finger, now) && finger.downAt > drag.since)) return;
-    drag = { finger, since: now };
+    drag = { finger, since: now, movedTo: finger.x };
     ruleOutTaps();
+  }
+
+  function follow(finger, x) {
+    paging.drag(shareOf(x - finger.x));
+    if (Math.abs(x - drag.movedTo) <= STILL_PT) return;
+    drag.movedTo = x;
+    stillness.set(STILL_MS, () => {
+      endDrag(directionOf(drag, { x, at: clock.now() }));
+      // It may swipe again from where it lies.
+      Object.assign(finger, { x, mayDrag: true });
+    });
   }
 
   store.subscribe(
@@ -57,7 +76,7 @@ export function createPageTouches({ store, paging, onShortTouch, onTap }) {
       if (!finger) return;
       if (Math.hypot(x - finger.x, y - finger.y) > WOBBLE_PT) finger.mayTap = false;
       if (finger.mayDrag && Math.abs(x - finger.x) > DRAG_PT) beginDrag(finger, at);
-      if (drag?.finger === finger) paging.drag(shareOf(x - finger.x));
+      if (drag?.finger === finger) follow(finger, x);
     },
 
     up(touch) {

@@ -28,6 +28,7 @@ export function createToy({ clock, newId, canvasSize }) {
   const onPageTap = (press) => answer('tap', 'page', press);
   const pageTouches = createPageTouches({
     store,
+    clock,
     paging,
     onTap: onPageTap,
     onShortTouch: deletion.noteShortTouch,

@@ -58,8 +58,9 @@ test('a page whose chip runs out during a drag stays dim, and the swipe goes on'
   child,
 }) => {
   await showChip(child);
+  await child.wait(1700);
   await child.drag('previous');
-  await child.wait(3000);
+  await child.wait(900);
   expect([await shades(child), await child.stored('album')]).toEqual([
     [0, 0.55, 0],
     ['p1', 'p3'],
@@ -72,8 +73,8 @@ test('a page whose chip runs out during a drag stays dim, and the swipe goes on'
   ]);
 });
 
-for (const [tap, { beside = 0, lateMs = 0, againMs }, left] of [
-  ['on the chip, and again half a second later', { againMs: 500 }, 3],
+for (const [tap, { beside = 0, lateMs = 0, taps = 1 }, left] of [
+  ['on the chip, with three seconds of drumming after it,', { taps: 9 }, 3],
   ['5 pt off the chip', { beside: 5 }, 3],
   ['900 ms too late', { lateMs: 2900 }, 2],
 ]) {
@@ -82,8 +83,7 @@ for (const [tap, { beside = 0, lateMs = 0, againMs }, left] of [
     const { right, y, height } = await child.boxOf('undo');
     const spot = { x: right + (beside || -20), y: y + height / 2 };
     await child.wait(lateMs);
-    await child.tap(spot);
-    if (againMs) await child.wait(againMs).then(() => child.tap(spot));
+    await child.tapAgainAndAgain(spot, taps);
     await child.wait(3000);
     expect(await child.label('album-view')).toBe(`Picture 2 of ${left}`);
     expect([await child.lines(), await shades(child)]).toEqual([
@@ -92,6 +92,16 @@ for (const [tap, { beside = 0, lateMs = 0, againMs }, left] of [
     ]);
   });
 }
+
+test('the pages settle under a palm that has drifted, and Rake then deletes', async ({ child }) => {
+  await child.down('canvas', 1);
+  for (let moves = 0; moves < 3; moves++) await child.move({ x: 15 }, 1);
+  await child.wait(1300);
+  expect(await child.pageInView()).toBe(2);
+  await child.hold('rake');
+  await child.wait(2700);
+  expect(await child.stored('album')).toEqual(['p1', 'p3']);
+});
 
 test('a page is kept if the app is killed before the chip runs out', async ({ child }) => {
   await showChip(child);

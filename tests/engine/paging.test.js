@@ -87,8 +87,9 @@ describe('a swipe', () => {
   test('that is slow is not taken over by a finger that was already resting', () => {
     const play = browsing();
     [0, 1].forEach((id) => play.onPage('down', { id }));
+    play.clock.advance(1500);
     play.onPage('move', { x: 120 });
-    play.clock.advance(2000);
+    play.clock.advance(500);
     play.onPage('move', { id: 1, x: 400 });
     expect(positionOf(play.state)).toBe(2.25);
   });
@@ -116,14 +117,58 @@ describe('a swipe', () => {
   });
 });
 
+describe('a finger that has been still for a second', () => {
+  function resting(dx) {
+    const play = browsing();
+    play.onPage('down');
+    for (const tremble of [0, 3, -3, 2, -1]) {
+      play.onPage('move', { x: 240 + dx + tremble });
+      expect(play.state.turning.isDragged).toBe(true);
+      play.clock.advance(200);
+    }
+    return play;
+  }
+
+  test.each([
+    [-45, 'p3'],
+    [-200, 'p4'],
+  ])('after %i pt lets the pages settle on %s, which Rake can delete', (dx, pageId) => {
+    const play = resting(dx);
+    play.onPage('move', { x: 240 + dx + 5 });
+    expectRestOn(play, pageId);
+    play.hold('rake');
+    expect(play.state.deletion.page.id).toBe(pageId);
+    play.onPage('up', { x: 240 + dx });
+    expectRestOn(play, pageId);
+  });
+
+  test('can swipe again', () => {
+    const play = resting(-45);
+    play.onPage('move', { x: 300 });
+    play.onPage('up', { x: 300 });
+    expectRestOn(play, 'p2');
+  });
+
+  test('is not one that drags slowly', () => {
+    const play = browsing();
+    play.onPage('down');
+    for (let x = 210; x >= 120; x -= 10) {
+      play.onPage('move', { x });
+      play.clock.advance(900);
+    }
+    expect(positionOf(play.state)).toBe(2.25);
+  });
+});
+
 describe('a page whose chip runs out during a drag', () => {
   function sweptInHand({ count, thenShow = 'p3' } = {}) {
     const play = browsing(count);
     play.hold('rake');
     play.showPage(thenShow);
+    play.clock.advance(2000);
     play.onPage('down');
     play.onPage('move', { x: 200 });
-    play.clock.advance(2600);
+    play.clock.advance(600);
     return play;
   }
 

@@ -17,7 +17,7 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
-      testMatch: ['<rootDir>/tests/{engine,storage,ink,config}/*.test.js'],
+      testMatch: ['<rootDir>/tests/{engine,storage,screen,config}/*.test.js'],
       setupFiles: ['<rootDir>/tests/support/seed.js'],
     },
     native('ios'),

@@ -90,10 +90,10 @@ export function createAlbumSaver({ toy, storage, clock }) {
     /** Smallest first, up to the first failure: if that page finds no room, no other will. */
     async writePages() {
       const unsaved = toyPages().filter(({ id }) => statuses.get(id) !== 'saved');
-      for (const page of unsaved.sort(
-        (a, b) => a.packedSegments.length - b.packedSegments.length,
-      )) {
-        statuses.set(page.id, 'unsaved');
+      // Those that are not tried must keep their places in the list too.
+      unsaved.forEach(({ id }) => statuses.set(id, 'unsaved'));
+      unsaved.sort((a, b) => a.packedSegments.length - b.packedSegments.length);
+      for (const page of unsaved) {
         await storage.save(keyOf(page.id), writePage(page));
         statuses.set(page.id, 'saved');
       }

@@ -45,6 +45,21 @@ test('swipes back to back all count, stop at the end, and restore nothing', asyn
   expect([await child.pageInView(), await child.lines()]).toEqual([1, []]);
 });
 
+test('every swipe moves the bright dot its own way, also with more pages than dots', async ({
+  child,
+  page,
+}) => {
+  await page.setViewportSize(UPRIGHT);
+  await browse(child, 25);
+  const moves = [];
+  for (const direction of ['previous', 'previous', 'previous', 'next']) {
+    const { x } = await child.centreOf('shown-dot');
+    await child.swipe(direction);
+    moves.push(Math.sign((await child.centreOf('shown-dot')).x - x));
+  }
+  expect(moves).toEqual([-1, -1, -1, 1]);
+});
+
 test('a second finger during a swipe, or a resting one, restores nothing', async ({ child }) => {
   await browse(child, 3);
   await child.drag('previous', 1);
@@ -139,18 +154,22 @@ test('a page stored with a swollen frame shows at its proper size', async ({ chi
   expect((await inkBoxIn(child, 'page')).width).toBeGreaterThan(240);
 });
 
-test('a failed write shows the warning, and leaving the app saves everything', async ({
+test('a failed write shows the warning, and leaving the app saves every page in order', async ({
   child,
   page,
 }) => {
   await child.open();
   await page.evaluate(() => {
     window.realSetItem = Storage.prototype.setItem;
-    Storage.prototype.setItem = () => {
-      throw new DOMException('Full', 'QuotaExceededError');
+    Storage.prototype.setItem = function (key, value) {
+      if (key !== 'album') throw new DOMException('Full', 'QuotaExceededError');
+      window.realSetItem.call(this, key, value);
     };
   });
-  await child.press('step, album');
+  for (const lines of [3, 5, 1]) {
+    await child.press(`rake, ${lines} step, album`);
+    await child.wait(400);
+  }
   await expect(child.see('save-warning')).toBeVisible();
   await page.evaluate(() => {
     Storage.prototype.setItem = window.realSetItem;
@@ -158,7 +177,10 @@ test('a failed write shows the warning, and leaving the app saves everything', a
     document.dispatchEvent(new Event('visibilitychange'));
   });
   await expect(child.see('save-warning')).toHaveCount(0);
-  expect(await child.stored('album')).toHaveLength(1);
+  const pages = await Promise.all(
+    (await child.stored('album')).map((id) => child.stored(`album:${id}`)),
+  );
+  expect(pages.map(({ segments }) => segments.length)).toEqual([3, 5, 1]);
 });
 
 const ROUGH_ACTS = 70;

@@ -284,6 +284,20 @@ describe('with storage full', () => {
     expect((await launch(storage)).pageIds).toEqual(play.pageIds);
   });
 
+  test('pages that had to wait keep the order in which they were saved', async () => {
+    const storage = createMemoryStorage();
+    storage.rejects = (operation, key) => operation === 'save' && key !== 'album';
+    const play = await launch(storage);
+    for (const presses of ['2 step', 'rake, 4 step', 'rake']) {
+      play.press(presses);
+      await addPage(play);
+    }
+    storage.rejects = () => false;
+    play.tap('left');
+    await play.settle();
+    expect((await launch(storage)).pageIds).toEqual(play.pageIds);
+  });
+
   test('a small page that fits is not held up by a big one', async () => {
     const storage = createMemoryStorage();
     storage.rejects = (operation, _, value) => operation === 'save' && value.includes('aaa');

@@ -63,7 +63,7 @@ test('text with any one character changed reads as something sound, or as nothin
 
 describe('under random saves, deletes, undos, swipes, failures and kills', () => {
   const action = fc.oneof(
-    { weight: 3, arbitrary: fc.record({ save: fc.constant(true) }) },
+    { weight: 3, arbitrary: fc.record({ save: fc.integer({ min: 1, max: 6 }) }) },
     { weight: 2, arbitrary: fc.record({ at: fc.nat(), swipeTo: fc.nat(), undo: fc.boolean() }) },
   );
   const sitting = fc.record({
@@ -74,7 +74,7 @@ describe('under random saves, deletes, undos, swipes, failures and kills', () =>
 
   function act(play, { save, at, swipeTo, undo }, timedOut) {
     if (save) {
-      play.press('step');
+      play.press(`rake, ${save} step`);
       return play.savePage();
     }
     const ids = play.pageIds;

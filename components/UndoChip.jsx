@@ -1,14 +1,21 @@
-// The undo chip, the same beside the drawing and in the album. `children` lie over its arrow.
+// The undo chip, the same beside the drawing and in the album.
 
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useLook } from '../context/LookContext';
 import { ControlPicture } from './art/ControlPicture';
 import { FADE_IN } from './motion';
 import { PictureButton } from './PictureButton';
+import { common } from './shapes';
 
-export function UndoChip({ label, size, corner, children }) {
+/** The size of the chip's `picture`, in chip sizes. */
+export const CHIP_PICTURE_SHARE = 0.56;
+
+/** It has either a `ring` that tells the time, or a `picture` of what it would take back. */
+export function UndoChip({ label, size, corner, picture, ring }) {
   const { colors } = useLook();
+  const aside = picture && { marginRight: size * 0.26, marginBottom: size * 0.3 };
   return (
     <Animated.View style={[{ position: 'absolute', ...corner }, FADE_IN]}>
       <PictureButton
@@ -16,9 +23,11 @@ export function UndoChip({ label, size, corner, children }) {
         label={label}
         size={size}
         tone={{ backgroundColor: colors.onAccent, borderColor: colors.faintOnPaper }}
-        marks={children}
+        marks={ring ?? <View style={[common.absolute, { right: 0, bottom: 0 }]}>{picture}</View>}
       >
-        <ControlPicture name="undo" size={size} color={colors.onPaper} />
+        <View style={aside}>
+          <ControlPicture name="undo" size={size * (picture ? 0.86 : 1)} color={colors.onPaper} />
+        </View>
       </PictureButton>
     </Animated.View>
   );

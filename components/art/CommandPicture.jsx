@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useLook, useLookStyles } from '../../context/LookContext';
 import { buttonOf } from '../../engine/friends';
 import { labelOf } from '../labels';
-import { common, disc } from '../shapes';
+import { common } from '../shapes';
 import { ControlPicture } from './ControlPicture';
 import { DiceFace } from './DiceFace';
 import { Emoji } from './Emoji';
+import { Token } from './Token';
 
 /** A command's width, in tile sizes. Several dice need more room than one. */
 export const commandWidthOf = ({ repeat }) => (repeat === 1 ? 1 : repeat <= 6 ? 1.7 : 2.1);
@@ -24,7 +25,7 @@ export function PressPicture({ command: { kind, friend }, size }) {
 export const CommandPicture = memo(function CommandPicture({ command, size, isMarked, testID }) {
   const { reducedMotion } = useLook();
   const styles = useLookStyles(stylesFor);
-  const { kind, repeat } = command;
+  const { repeat } = command;
   const name = labelOf(buttonOf(command));
   const width = size * commandWidthOf(command);
   const pill = { width, height: size, borderRadius: size / 2 };
@@ -43,9 +44,7 @@ export const CommandPicture = memo(function CommandPicture({ command, size, isMa
         isMarked && !reducedMotion && styles.raised,
       ]}
     >
-      <View style={[disc(size), common.centred, styles.token, styles[kind]]}>
-        <PressPicture command={command} size={size} />
-      </View>
+      <Token button={buttonOf(command)} size={size} />
       {repeat > 1 && (
         <DiceFace
           count={repeat}
@@ -61,9 +60,6 @@ export const CommandPicture = memo(function CommandPicture({ command, size, isMa
 const stylesFor = (colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
-    token: { backgroundColor: colors.onAccent, borderWidth: 1, borderColor: colors.faintOnPaper },
-    left: { backgroundColor: colors.leftTurnWash },
-    right: { backgroundColor: colors.rightTurnWash },
     repeated: { backgroundColor: colors.amber },
     raised: { transform: [{ scale: 1.15 }] },
     mark: { borderColor: colors.blue },

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
 import App from '../../App';
 import { INKS } from '../../context/LookContext';
-import { headingOf, lengthOf } from '../support/pictures';
+import { headingOf, lengthOf, pagesOf, storedAlbum } from '../support/pictures';
 import { SQUARE, storedFriends } from '../support/programs';
 import {
   animationOf,
@@ -125,26 +125,38 @@ test('a screen reader can tap and hold', async () => {
   expect(screen.getAllByRole('button')).toHaveLength(15);
 });
 
-test('the chip tells a screen reader what it would take back, and takes it back', async () => {
-  const app = await renderApp(storedFriends({ monkey: 'step' }));
+test('the chip shows what it would take back, and a screen reader hears the same', async () => {
+  const app = await renderApp({ ...storedFriends({ monkey: 'step' }), ...storedAlbum(pagesOf(1)) });
   app.press('monkey, rake');
-  expect(styleOf('raked-ink').animationDuration).toBe(500);
   app.teach('monkey', '');
   app.hold('owl');
   app.press('left');
-  const labels = [];
+  app.restore();
+  const shown = [];
   while (find('undo')) {
-    labels.push(labelOn('undo'));
+    const pictures = within(find('undo')).getAllByTestId(/^token-|^hat$/);
+    shown.push([labelOn('undo'), ...pictures.map(({ props }) => props.testID)]);
     app.tap('undo');
   }
-  expect(labels).toEqual([
-    'Take back Rotate Left',
-    'Take back Owl going to school',
-    'Take back Monkey going to school',
-    'Take back Rake',
-    'Take back Monkey',
+  expect(shown).toEqual([
+    ['Take back the album page', 'token-openAlbum'],
+    ['Take back Rotate Left', 'token-left'],
+    ['Take back Owl going to school', 'token-owl', 'hat'],
+    ['Take back Monkey going to school', 'token-monkey', 'hat'],
+    ['Take back Rake', 'token-rake'],
+    ['Take back Monkey', 'token-monkey'],
   ]);
-  expect([app.lines().length, await app.storedLesson('monkey')]).toEqual([0, 'step']);
+  expect([app.lines(), await app.storedLesson('monkey')]).toEqual([[], 'step']);
+});
+
+test.each([
+  ['album', 700],
+  ['info', 3000],
+])('the drawing’s chip is gone in the view that holding %s opens', async (button, ms) => {
+  const app = await renderApp();
+  app.press('step');
+  app.hold(button, ms);
+  expect(find('undo')).toBeNull();
 });
 
 test.each([

@@ -1,7 +1,9 @@
 // The drawing's undo chip, while there is something to take back.
 
+import { Hat } from '../../../components/art/FriendPicture';
+import { Token } from '../../../components/art/Token';
 import { labelOf } from '../../../components/labels';
-import { UndoChip } from '../../../components/UndoChip';
+import { CHIP_PICTURE_SHARE, UndoChip } from '../../../components/UndoChip';
 import { useLayout } from '../../../context/LayoutContext';
 import { useToyState } from '../../../context/ToyContext';
 import { lastActOf } from '../../../engine/history';
@@ -11,10 +13,28 @@ function nameOf(kind, button) {
   return kind === 'school' ? `${labelOf(button)} going to school` : labelOf(button);
 }
 
+function ActPicture({ kind, button, size }) {
+  return (
+    <>
+      <Token button={kind === 'page' ? 'openAlbum' : button} size={size} />
+      {kind === 'school' && <Hat testID="hat" size={size} />}
+    </>
+  );
+}
+
 export function TakeBackChip() {
   const { size, spots } = useLayout();
   const kind = useToyState((state) => state.view === 'drawing' && lastActOf(state)?.kind);
   const button = useToyState((state) => lastActOf(state)?.button);
   if (!kind) return null;
-  return <UndoChip label={`Take back ${nameOf(kind, button)}`} size={size} corner={spots.undo} />;
+  return (
+    <UndoChip
+      label={`Take back ${nameOf(kind, button)}`}
+      size={size}
+      corner={spots.undo}
+      picture={
+        <ActPicture kind={kind} button={button} size={Math.round(size * CHIP_PICTURE_SHARE)} />
+      }
+    />
+  );
 }

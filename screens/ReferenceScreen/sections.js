@@ -80,7 +80,7 @@ export const PROGRAMMING = {
       picture: 'monkey',
       state: 'inSchool',
       name: 'School (procedures)',
-      text: 'Hold a friend until its ring fills. It puts on a hat and starts a new lesson, made of the turtle buttons and friends pressed from now on. Hold it again to end school. Until then, the chip leads back to its old lesson. Rake is not recorded, and does not restart a lesson.',
+      text: 'Hold a friend until its ring fills. It puts on a hat and starts a new lesson, made of the turtle buttons and friends pressed from now on. Hold it again to end school. Until then, the chip leads back to its old lesson, even if the app is closed. Rake is not recorded, and does not restart a lesson.',
     },
     {
       picture: 'monkey',
@@ -161,12 +161,12 @@ export const SURPRISES = {
     {
       picture: 'openAlbum',
       name: 'Tapping a page replaces things',
-      text: 'All five friends and the unsaved drawing give way to the page’s. The chip brings them back.',
+      text: 'All five friends and the unsaved drawing give way to the page’s. The chip brings them back, after any later presses.',
     },
     {
       picture: 'album',
       name: 'Pictures stay on this device only',
-      text: 'Nothing is sent anywhere, and cloud backup is off, so removing the app removes the album. A drawing that was not saved is gone when the app closes, and so is what the chip could bring back. The friends are always kept.',
+      text: 'Nothing is sent anywhere, and cloud backup is off, so removing the app removes the album. A drawing that was not saved is gone when the app closes, and so is what the chip could bring back. The friends’ lessons are stored as they change, unless the warning sign shows.',
     },
   ],
 };

@@ -1,8 +1,9 @@
-// Where the canvas and every button go, for any window. All boxes are in points from the
+// Where the paper, the tray and every button go, for any window. All boxes are in points from the
 // window's top left corner.
 
 import { FRIEND_IDS } from '../engine/friends';
 import { gaps } from './LookContext';
+import { arrangeTray } from './trayArrangement';
 
 const DRAWING_BUTTONS = ['step', 'left', 'right', 'color', 'size', 'dice', 'center'];
 const PICTURE_BUTTONS = ['rake', 'album'];
@@ -31,7 +32,7 @@ function tablet(window, insets) {
   const safe = safeBox(window, insets, gaps.sm);
   const size = clamp(64, Math.min(safe.width / 10.8, safe.height / 9), 92);
   const bar = size + gaps.sm;
-  const canvas = {
+  const room = {
     left: safe.left + bar,
     top: safe.top,
     width: safe.width - bar,
@@ -40,15 +41,15 @@ function tablet(window, insets) {
   const top = safe.top + safe.height - size;
   const across = Math.min(bar, (safe.width - size - gaps.lg) / 8);
   const rakeLeft = safe.left + safe.width - size - across;
-  const stepLeft = Math.min(canvas.left, rakeLeft - gaps.lg - 7 * across);
-  const down = Math.min(size + gaps.lg, canvas.height / FRIEND_IDS.length);
-  const friendsTop = canvas.top + (canvas.height - 4 * down - size) / 2;
+  const stepLeft = Math.min(room.left, rakeLeft - gaps.lg - 7 * across);
+  const down = Math.min(size + gaps.lg, room.height / FRIEND_IDS.length);
+  const friendsTop = room.top + (room.height - 4 * down - size) / 2;
   const spots = {
     ...line(FRIEND_IDS, { left: safe.left, top: friendsTop }, { down }),
     ...line(DRAWING_BUTTONS, { left: stepLeft, top }, { across }),
     ...line(PICTURE_BUTTONS, { left: rakeLeft, top }, { across }),
   };
-  return { size, canvas, spots };
+  return { size, gap: gaps.sm, room, spots };
 }
 
 /** Two rows of seven: the friends, Rake and Album above the drawing buttons. */
@@ -67,23 +68,23 @@ function phone(window, insets) {
     ...line(PICTURE_BUTTONS, { left: rakeLeft, top }, { across }),
     ...line(DRAWING_BUTTONS, { left, top: top + down }, { across }),
   };
-  return { size, canvas: { ...safe, height: safe.height - 2 * down }, spots };
+  return {
+    size,
+    gap: PHONE_MARGIN,
+    room: { ...safe, height: top - safe.top - PHONE_MARGIN },
+    spots,
+  };
 }
 
 const wholePoints = (box) =>
   Object.fromEntries(Object.entries(box).map(([side, value]) => [side, Math.round(value)]));
 
-/**
- * Returns the buttons' `size`, the size of a command in a lesson (`tileSize`), the `canvas` box, and
- * each button's corner in `spots`. The undo chip and the info icon lie in the canvas's top corners.
- */
+/** Returns the buttons' `size`, each one's corner in `spots`, the `canvas` box and the `tray`. */
 export function arrange(window, insets) {
   const usable = safeBox(window, insets, 0);
   const isTablet = usable.width >= 700 && usable.height >= 540;
-  const { size, spots, ...boxes } = (isTablet ? tablet : phone)(window, insets);
-  const canvas = wholePoints({ ...boxes.canvas, height: Math.max(boxes.canvas.height, size) });
-  const info = { left: canvas.left + canvas.width - size, top: canvas.top };
-  const undo = { left: canvas.left + gaps.xs, top: canvas.top + gaps.xs };
-  const tileSize = Math.round(Math.max(32, size * 0.56));
-  return { size, tileSize, canvas, spots: { ...spots, info, undo } };
+  const { size, gap, spots, ...bars } = (isTablet ? tablet : phone)(window, insets);
+  const room = wholePoints({ ...bars.room, height: Math.max(bars.room.height, size) });
+  const { canvas, tray, info, undo } = arrangeTray({ window, room, size, gap, isTablet });
+  return { size, canvas, tray, spots: { ...spots, info, undo } };
 }

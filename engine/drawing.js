@@ -11,7 +11,7 @@ import { USUAL_FRAME } from './viewport';
 
 export const RAKE_MS = 500;
 
-export function createDrawing({ store, clock, runner, school, history }) {
+export function createDrawing({ store, clock, newId, runner, school, history }) {
   const raking = createTimer(clock);
   let pictureCount = 0;
 
@@ -29,12 +29,13 @@ export function createDrawing({ store, clock, runner, school, history }) {
 
   function obey(action) {
     const { turtle, friends } = store.getState();
-    const command = { ...action, repeat: turtle.diceCount };
+    const command = { id: newId(), ...action, repeat: turtle.diceCount };
     const job = jobFor(command, friends);
     const refusal = school.refusalOf(command) ?? (job ? undefined : nothingToDo(command.friend));
     if (refusal) return refusal;
 
     school.hideCertificate();
+    if (command.friend) store.setState({ lastFriend: friends[command.friend] });
     history.record({ kind: 'press', button: buttonOf(command) }, () => {
       school.record(command);
       if (command.repeat > 1) setDice(1);

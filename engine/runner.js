@@ -4,7 +4,6 @@
 import { shake, withCues } from './cues';
 import { advanceJob, commandAt } from './jobs';
 import { MAX_SEGMENTS } from './limits';
-import { createReplay } from './replay';
 import { pacedSignals, spotlightOn } from './spotlight';
 import { createTimer } from './timer';
 import { perform } from './turtle';
@@ -17,7 +16,6 @@ export const isOutOfInk = ({ segments }, kind) =>
 
 export function createRunner({ store, clock }) {
   const ticker = createTimer(clock);
-  const replay = createReplay({ store, clock });
   let jobs = [];
   let dueAt = 0;
   let onRunEnd = null;
@@ -61,7 +59,6 @@ export function createRunner({ store, clock }) {
       busy: true,
       ...signals({ jobs, turtle, kind, cues }),
     });
-    replay.follow(jobs);
   }
 
   function end(changes) {
@@ -70,7 +67,6 @@ export function createRunner({ store, clock }) {
     ticker.cancel();
     const { turtle } = { ...store.getState(), ...changes };
     store.setState({ ...changes, busy: false, stroke: null, spotlight: spotlightOn(jobs, turtle) });
-    replay.follow(jobs);
   }
 
   // Ticks aim at a fixed beat, so late timers add up to no drift. After a stall the beat moves
@@ -100,10 +96,7 @@ export function createRunner({ store, clock }) {
     },
 
     /** Drops the run, and makes `changes` to the state in the same breath. */
-    stop(changes) {
-      replay.hide();
-      end(changes);
-    },
+    stop: end,
 
     /** The jobs that have more to do, as they stand. */
     unfinished: () => jobs.filter((job) => !job.place || advanceJob(job)),

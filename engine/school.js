@@ -14,7 +14,13 @@ import { createTimer } from './timer';
 
 export const CERTIFICATE_MS = 2400;
 
-export function createSchool({ store, clock, newId, runner, history }) {
+/** Whose lesson the tray shows: the pupil's, or else the last one tapped or taught, while it lasts. */
+export function friendInTray({ friends, lastFriend }) {
+  const isStillKnown = lastFriend && friends[lastFriend.id].program === lastFriend.program;
+  return pupilOf(friends) ?? (isStillKnown ? lastFriend.id : null);
+}
+
+export function createSchool({ store, clock, runner, history }) {
   const ceremony = createTimer(clock);
 
   function pupil() {
@@ -45,7 +51,7 @@ export function createSchool({ store, clock, newId, runner, history }) {
     update(friendKnowing(id, program, clock.date()));
     if (program.length === 0) return history.recordEmptyLesson(beforeSchool(friend));
     history.clear();
-    store.setState({ certificate: id });
+    store.setState(({ friends }) => ({ certificate: id, lastFriend: friends[id] }));
     ceremony.set(CERTIFICATE_MS, () => store.setState({ certificate: null }));
     return { [id]: HOP };
   }
@@ -71,8 +77,7 @@ export function createSchool({ store, clock, newId, runner, history }) {
 
     /** Adds a command to the lesson in progress, if there is one. */
     record(command) {
-      if (pupil())
-        update({ ...pupil(), program: [...pupil().program, { id: newId(), ...command }] });
+      if (pupil()) update({ ...pupil(), program: [...pupil().program, command] });
     },
 
     /** Takes in records from storage. The chip forgets all, or it could bring back a stale one. */

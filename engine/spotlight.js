@@ -1,5 +1,5 @@
-// What the buttons show of a run. The turtle changes 17 times a second, which would flicker, so
-// the buttons follow it at a pace that stays under three flashes a second.
+// What the buttons and the tray show of a run. The turtle changes 17 times a second, which would
+// flicker, so they follow it at a pace that stays under three flashes a second.
 
 import { PULSE, withCues } from './cues';
 import { buttonOf, isFriend } from './friends';
@@ -10,10 +10,11 @@ const TICKS_BETWEEN_PULSES = 12;
 
 /**
  * `roles` tells the friend at work from those that called it, `loops` holds the passes of each
- * button being repeated, and `waiting` counts each friend's taps that have not begun.
+ * button being repeated, `waiting` counts each friend's taps that have not begun, and `marks` holds
+ * the command at work in each friend's lesson.
  */
 export function spotlightOn(jobs, { colorIndex, stepSize }) {
-  const spotlight = { colorIndex, stepSize, roles: {}, loops: {}, waiting: {} };
+  const spotlight = { colorIndex, stepSize, roles: {}, loops: {}, waiting: {}, marks: {} };
   for (const job of jobs) {
     if (!job.place) {
       const { friend } = job.command;
@@ -22,6 +23,10 @@ export function spotlightOn(jobs, { colorIndex, stepSize }) {
     for (const place of trailOf(job.place)) {
       const command = commandAt(place);
       const button = buttonOf(command);
+      const owner = place.caller ? commandAt(place.caller).friend : job.pupil;
+      // A single press in school is over before a mark could be seen.
+      const takesTime = place.caller || command.repeat > 1 || isFriend(button);
+      if (owner && takesTime) spotlight.marks[owner] = { command };
       if (command.repeat > 1) {
         spotlight.loops[button] ??= { passes: command.repeat, passesLeft: place.passesLeft };
       }

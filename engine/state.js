@@ -21,9 +21,9 @@ const freshState = (canvasSize) => ({
 
   busy: false,
   spotlight: spotlightOn([], FRESH_TURTLE),
-  replay: null, // { friend, command }
 
   friends: UNTRAINED_FRIENDS,
+  lastFriend: null, // the record of the one last tapped or taught, as it was then
   certificate: null, // the id of the friend that is showing off its certificate
 
   history: [], // the acts that can be taken back, oldest first

@@ -18,8 +18,8 @@ export function createToy({ clock, newId, canvasSize }) {
   const store = createToyStore(canvasSize);
   const runner = createRunner({ store, clock });
   const history = createHistory({ store, runner });
-  const school = createSchool({ store, clock, newId, runner, history });
-  const drawing = createDrawing({ store, clock, runner, school, history });
+  const school = createSchool({ store, clock, runner, history });
+  const drawing = createDrawing({ store, clock, newId, runner, school, history });
   const album = createAlbum({ store, clock, newId, drawing, school, history });
   const deletion = createDeletion({ store, clock, album });
   const paging = createPaging({ store, clock });

@@ -1,9 +1,8 @@
 // One command of a lesson: the button or friend pressed, with its dice beside it if it repeats.
 
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useLook, useLookStyles } from '../../context/LookContext';
+import { useLook } from '../../context/LookContext';
 import { buttonOf } from '../../engine/friends';
 import { labelOf } from '../labels';
 import { common } from '../shapes';
@@ -12,9 +11,6 @@ import { DiceFace } from './DiceFace';
 import { Emoji } from './Emoji';
 import { Token } from './Token';
 
-/** A command's width, in tile sizes. Several dice need more room than one. */
-export const commandWidthOf = ({ repeat }) => (repeat === 1 ? 1 : repeat <= 6 ? 1.7 : 2.1);
-
 /** The picture of the button that a command presses, to fill a disc of `size`. */
 export function PressPicture({ command: { kind, friend }, size }) {
   const { colors } = useLook();
@@ -22,14 +18,15 @@ export function PressPicture({ command: { kind, friend }, size }) {
   return <ControlPicture name={kind} size={size} color={colors.onPaper} />;
 }
 
-export const CommandPicture = memo(function CommandPicture({ command, size, isMarked, testID }) {
-  const { reducedMotion } = useLook();
-  const styles = useLookStyles(stylesFor);
+/** It is `size` high, and with a dice twice as wide. A mark lies within that box. */
+export function CommandPicture({ command, size, isMarked, style, testID }) {
+  const { colors } = useLook();
   const { repeat } = command;
   const name = labelOf(buttonOf(command));
-  const width = size * commandWidthOf(command);
-  const pill = { width, height: size, borderRadius: size / 2 };
-  const mark = { margin: -size * 0.08, borderRadius: size, borderWidth: size * 0.13 };
+  const margin = Math.round(size * 0.07);
+  const box = { width: repeat > 1 ? 2 * size : size, height: size, padding: margin };
+  const pill = { margin, borderRadius: size, backgroundColor: colors.amber };
+  const mark = { borderRadius: size, borderWidth: size * 0.12, borderColor: colors.blue };
   return (
     <View
       testID={testID}
@@ -37,30 +34,15 @@ export const CommandPicture = memo(function CommandPicture({ command, size, isMa
       role="img"
       aria-label={repeat > 1 ? `${name}, ${repeat} times` : name}
       aria-current={isMarked || undefined}
-      style={[
-        pill,
-        styles.row,
-        repeat > 1 && styles.repeated,
-        isMarked && !reducedMotion && styles.raised,
-      ]}
+      style={[box, style]}
     >
-      <Token button={buttonOf(command)} size={size} />
       {repeat > 1 && (
-        <DiceFace
-          count={repeat}
-          size={repeat > 6 ? size : size * 0.72}
-          style={{ marginLeft: repeat > 6 ? 0 : -size * 0.06 }}
-        />
+        <View style={[common.overlay, common.centred, pill, { paddingLeft: size * 0.76 }]}>
+          <DiceFace count={repeat} size={size * 0.84} />
+        </View>
       )}
-      {isMarked && <View testID="mark" style={[common.overlay, mark, styles.mark]} />}
+      <Token button={buttonOf(command)} size={size - 2 * margin} />
+      {isMarked && <View testID="mark" style={[common.overlay, mark]} />}
     </View>
   );
-});
-
-const stylesFor = (colors) =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center' },
-    repeated: { backgroundColor: colors.amber },
-    raised: { transform: [{ scale: 1.15 }] },
-    mark: { borderColor: colors.blue },
-  });
+}

@@ -37,15 +37,18 @@ function Badge({ figure, size }) {
 /** The school hat, placed for a friend's picture of `size`. */
 export function Hat({ size, testID }) {
   return (
-    <View testID={testID} style={[common.absolute, { top: -size * 0.2, left: size * 0.16 }]}>
+    <View testID={testID} style={[common.absolute, { top: -size * 0.06, left: size * 0.16 }]}>
       <Emoji name="hat" size={size * 0.68} />
     </View>
   );
 }
 
 export function FriendPicture({ id, state, figure, size }) {
-  // A trained friend leans aside to hold up its certificate.
-  const aside = state === 'trained' && { marginRight: size * 0.26, marginBottom: size * 0.34 };
+  // A trained friend leans aside to hold up its certificate, and a pupil ducks under its hat.
+  const aside = {
+    trained: { marginRight: size * 0.26, marginBottom: size * 0.34 },
+    inSchool: { marginTop: size * 0.22 },
+  }[state];
   return (
     <View style={[square(size), common.centred]}>
       <View style={aside}>

@@ -12,6 +12,7 @@ import { DrawingControls, RakeAndAlbum } from './components/ControlBar';
 import { FriendsBar } from './components/FriendsBar';
 import { InfoButton } from './components/InfoButton';
 import { TakeBackChip } from './components/TakeBackChip';
+import { Tray } from './components/Tray';
 
 const DIMMED = 0.3;
 const DIMMING = transition('opacity');
@@ -30,6 +31,7 @@ export default function DrawingScreen() {
         pointerEvents="box-none"
         style={[StyleSheet.absoluteFill, DIMMING, { opacity: isInAlbum ? DIMMED : 1 }]}
       >
+        <Tray />
         <FriendsBar />
         <DrawingControls />
       </Animated.View>

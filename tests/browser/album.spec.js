@@ -1,6 +1,6 @@
 // Saving, browsing and restoring. Page n of `pagesOf` has n segments, which tells them apart.
 
-import { flower, pageOf, pagesOf, rollerFrom, storedAlbum } from '../support/pictures';
+import { drawnBy, flower, pageOf, pagesOf, rollerFrom, storedAlbum } from '../support/pictures';
 import { storedFriends } from '../support/programs';
 import { expect, test } from './support';
 
@@ -131,13 +131,13 @@ test('a circle keeps its size through turns of the phone, restores and saves', a
   expect((await inkBoxIn(child, 'ink')).width).toBeCloseTo(width, 1);
 });
 
-test('nine steps up stay in view when the phone is turned, and on their page', async ({
+test('seven steps up stay in view when the phone is turned, and on their page', async ({
   child,
   page,
 }) => {
   await page.setViewportSize(UPRIGHT);
   await child.open();
-  await child.press('6 step, 3 step, album');
+  await child.press('6 step, step, album');
   const roomAbove = async (ink, paper) =>
     (await inkBoxIn(child, ink)).top - (await child.boxOf(paper)).top;
   expect(await roomAbove('ink', 'canvas')).toBeGreaterThan(0);
@@ -146,6 +146,18 @@ test('nine steps up stay in view when the phone is turned, and on their page', a
   for (const room of [await roomAbove('ink', 'canvas'), await roomAbove('page', 'page')]) {
     expect([room > 0, room < 4]).toEqual([true, true]);
   }
+});
+
+test('a page saved on a wider paper shows all its ink, also when it is brought back', async ({
+  child,
+}) => {
+  await child.open(storedAlbum([pageOf('p', drawnBy('3 right, 8 step, center, 3 left, 8 step'))]));
+  const share = async (ink, paper) =>
+    (await inkBoxIn(child, ink)).width / (await child.boxOf(paper)).width;
+  await child.openAlbum();
+  expect(await share('page', 'page')).toBeCloseTo(0.98, 2);
+  await child.tap('canvas');
+  expect(await share('ink', 'canvas')).toBeCloseTo(0.98, 2);
 });
 
 test('a page stored with a swollen frame shows at its proper size', async ({ child }) => {

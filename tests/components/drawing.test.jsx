@@ -141,8 +141,8 @@ test('the chip shows what it would take back, and a screen reader hears the same
   expect(shown).toEqual([
     ['Take back the album page', 'token-openAlbum'],
     ['Take back Rotate Left', 'token-left'],
-    ['Take back Owl going to school', 'token-owl', 'hat'],
-    ['Take back Monkey going to school', 'token-monkey', 'hat'],
+    ['Take back Owl going to school', 'hat'],
+    ['Take back Monkey going to school', 'hat'],
     ['Take back Rake', 'token-rake'],
     ['Take back Monkey', 'token-monkey'],
   ]);

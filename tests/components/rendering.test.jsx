@@ -42,14 +42,6 @@ test('ticks render neither the buttons nor the settled ink', async () => {
   expect(mockRenders).toEqual([]);
 });
 
-test('a replay’s strip comes one frame after the tap has been shown', async () => {
-  const app = await renderApp(storedFriends({ owl: '36 step' }));
-  app.tap('owl');
-  expect([app.isBusy(), find('replay')]).toEqual([true, null]);
-  app.wait(17);
-  expect(find('replay')).not.toBeNull();
-});
-
 test('the ink settles in one go, with no line lost or doubled, on at most three Svgs', async () => {
   const { app, picture } = await runningOn(RECENT_SEGMENTS - TAIL_SEGMENTS);
   expect(mockRenders).toEqual(['PlannedSheet']);

@@ -2,7 +2,7 @@ import { jobFor } from '../../engine/jobs';
 import { MAX_SEGMENTS } from '../../engine/limits';
 import { headingOf, joins, lengthOf, pageOf, scribble } from '../support/pictures';
 import { playground } from '../support/playground';
-import { friendsKnowing, programOf, SQUARE, textOf } from '../support/programs';
+import { friendsKnowing, programOf, SQUARE } from '../support/programs';
 
 describe('a run', () => {
   test('performs one primitive every 60 ms, and leaves no timer behind', () => {
@@ -222,77 +222,5 @@ describe('the spotlight', () => {
     expect(changes.step.length).toBeGreaterThan(5);
     expect(shortestGap(changes.spotlight)).toBeGreaterThan(1000 / 5);
     expect(shortestGap(changes.step)).toBeGreaterThan(1000 / 3);
-  });
-});
-
-describe('the replay strip', () => {
-  const lessons = { monkey: '12 step', owl: '12 left, monkey, 12 right' };
-  const shown = ({ state: { replay } }) =>
-    replay && [replay.friend, replay.command && textOf([replay.command])];
-
-  test('marks each command of the tapped friend in turn, and stays three seconds after', () => {
-    const play = playground({ lessons });
-    play.tap('owl');
-    const marks = [0, 20, 12].map((ticks) => (play.ticks(ticks), shown(play)));
-    expect(marks).toEqual(['12 left', 'monkey', '12 right'].map((text) => ['owl', text]));
-    play.finish();
-    play.clock.advance(2999);
-    expect(shown(play)).toEqual(['owl', null]);
-    play.clock.advance(1);
-    expect([shown(play), play.clock.alarmCount()]).toEqual([null, 0]);
-  });
-
-  test('stays through live presses, moves on to a waiting friend, and stays for its whole run', () => {
-    const play = playground({ lessons });
-    play.press('monkey');
-    play.clock.advance(2900);
-    ['owl', 'monkey', '12 color'].forEach(play.start);
-    play.ticks(8);
-    expect(shown(play)).toEqual(['owl', '12 left']);
-    play.ticks(46);
-    expect(shown(play)).toEqual(['monkey', '12 step']);
-  });
-
-  test('is not kept up by turtle buttons pressed afterwards', () => {
-    const play = playground({ lessons });
-    play.press('monkey');
-    play.start('36 left');
-    play.start('36 left');
-    play.clock.advance(3000);
-    expect(shown(play)).toBeNull();
-  });
-
-  test('changes at most three times a second', () => {
-    const play = playground({ lessons: { monkey: 'step, left, size, color, right', owl: 'left' } });
-    const times = [];
-    play.store.subscribe(
-      ({ replay }) => replay,
-      () => times.push(play.clock.now()),
-    );
-    ['12 monkey', 'owl', 'monkey', 'owl'].forEach(play.start);
-    play.finish();
-    play.clock.advance(4000);
-    expect(times.length).toBeGreaterThan(10);
-    expect(Math.min(...times.slice(1).map((time, at) => time - times[at]))).toBeGreaterThan(
-      1000 / 3,
-    );
-  });
-
-  test.each([
-    ['Rake', (play) => play.tap('rake')],
-    ['school', (play) => (play.hold('mouse'), play.tap('monkey'))],
-  ])('gives way to %s', (_, act) => {
-    const play = playground({ lessons });
-    play.tap('owl');
-    act(play);
-    expect(shown(play)).toBeNull();
-    play.ticks(20);
-    expect([shown(play), play.clock.alarmCount()]).toEqual([null, 0]);
-  });
-
-  test('shows a friend that is tapped straight after Rake', () => {
-    const play = playground({ lessons });
-    ['owl', 'rake', 'monkey'].forEach(play.start);
-    expect(shown(play)).toEqual(['monkey', '12 step']);
   });
 });

@@ -36,8 +36,10 @@ export const friendsKnowing = (lessons) =>
     trainedAt: lessons[id] ? 1 : null,
   }));
 
-export const storedFriends = (lessons) => ({
-  friends: JSON.stringify(Object.values(friendsKnowing(lessons))),
-});
+export function storedFriends(lessons, { pupil } = {}) {
+  const friends = friendsKnowing(lessons);
+  if (pupil) friends[pupil].state = 'inSchool';
+  return { friends: JSON.stringify(Object.values(friends)) };
+}
 
 export const SQUARE = 'step, 3 right, step, 3 right, step, 3 right, step, 3 right';

@@ -12,14 +12,14 @@ import { PageInk } from './PageInk';
 
 export const PagePicture = memo(function PagePicture({ page, isInked }) {
   const styles = useLookStyles(stylesFor);
-  const { tileSize } = useLayout();
+  const { size } = useLayout();
   const trained = FRIEND_IDS.filter((id) => page.certificates[id].length > 0);
   return (
     <View testID="page-picture" style={[common.overlay, styles.paper]}>
       {isInked && <PageInk page={page} />}
       <View style={styles.friends}>
         {trained.map((id) => (
-          <Emoji key={id} name={id} size={tileSize * 0.85} />
+          <Emoji key={id} name={id} size={Math.max(27, size * 0.48)} />
         ))}
       </View>
     </View>

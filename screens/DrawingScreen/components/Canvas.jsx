@@ -8,10 +8,8 @@ import { useLayout } from '../../../context/LayoutContext';
 import { radii, useLookStyles } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { CameraFlash } from './CameraFlash';
-import { Classroom } from './Classroom';
 import { InkThroughTurtle } from './InkThroughTurtle';
 import { Pictures } from './Pictures';
-import { ReplayStrip } from './ReplayStrip';
 import { Stroke } from './Stroke';
 import { Turtle } from './Turtle';
 import { TurtlePointer } from './TurtlePointer';
@@ -34,8 +32,6 @@ export const Canvas = memo(function Canvas() {
   return (
     <Paper>
       <Stroke />
-      <Classroom />
-      <ReplayStrip />
       <Turtle />
       <InkThroughTurtle />
       <TurtlePointer />

@@ -1,4 +1,4 @@
-// The small icon in the canvas's corner that opens the adults' reference when held.
+// The small icon in the tray's corner that opens the adults' reference when held.
 
 import { memo } from 'react';
 

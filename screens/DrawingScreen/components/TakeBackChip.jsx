@@ -1,6 +1,6 @@
 // The drawing's undo chip, while there is something to take back.
 
-import { Hat } from '../../../components/art/FriendPicture';
+import { FriendPicture } from '../../../components/art/FriendPicture';
 import { Token } from '../../../components/art/Token';
 import { labelOf } from '../../../components/labels';
 import { CHIP_PICTURE_SHARE, UndoChip } from '../../../components/UndoChip';
@@ -14,12 +14,8 @@ function nameOf(kind, button) {
 }
 
 function ActPicture({ kind, button, size }) {
-  return (
-    <>
-      <Token button={kind === 'page' ? 'openAlbum' : button} size={size} />
-      {kind === 'school' && <Hat testID="hat" size={size} />}
-    </>
-  );
+  if (kind === 'school') return <FriendPicture id={button} state="inSchool" size={size} />;
+  return <Token button={kind === 'page' ? 'openAlbum' : button} size={size} />;
 }
 
 export function TakeBackChip() {

@@ -6,19 +6,15 @@ import { Glyph } from '../../../components/art/Glyph';
 import { TurtlePicture } from '../../../components/art/TurtlePicture';
 import { common, disc, square } from '../../../components/shapes';
 import { useLayout } from '../../../context/LayoutContext';
-import { gaps, useLook } from '../../../context/LookContext';
+import { useLook } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { isTurtleLost } from '../../../engine/viewport';
 import { centredOn, useCanvas } from '../hooks/useCanvas';
 
-/** A place on the edge towards a point, slid out of the top corners, where the chip and info are. */
-function placeTowards({ x, y }, reach, corner) {
+/** The place on the edge that lies towards a point. */
+function placeTowards({ x, y }, reach) {
   const toEdge = 1 / Math.max(Math.abs(x) / reach.x, Math.abs(y) / reach.y);
-  const [edgeX, edgeY] = [x * toEdge, y * toEdge];
-  const [freeX, freeY] = [reach.x - corner, corner - reach.y];
-  if (Math.abs(edgeX) <= freeX || edgeY >= freeY) return { x: edgeX, y: edgeY };
-  const isNearerSide = Math.abs(edgeX) - freeX > freeY - edgeY;
-  return isNearerSide ? { x: edgeX, y: freeY } : { x: Math.sign(x) * freeX, y: edgeY };
+  return { x: x * toEdge, y: y * toEdge };
 }
 
 // In the blue of Center's pulse, since that is the button that fetches the turtle.
@@ -29,7 +25,7 @@ function Marker() {
   const turtle = useToyState((state) => state.turtle);
   const size = Math.round(buttonSize * 1.2);
   const reach = { x: (canvasSize.width - size) / 2, y: (canvasSize.height - size) / 2 };
-  const { x, y } = placeTowards(turtle, reach, buttonSize + gaps.sm);
+  const { x, y } = placeTowards(turtle, reach);
   const bearing = Math.atan2(turtle.x * scale - x, y - turtle.y * scale);
   const box = centredOn(canvasSize, square(size));
   const place = { transform: [{ translateX: x }, { translateY: y }] };

@@ -9,6 +9,15 @@ export { expect };
 export const overlap = (a, b) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 
+export const contains = (outer, inner) =>
+  inner.left >= outer.left &&
+  inner.right <= outer.right &&
+  inner.top >= outer.top &&
+  inner.bottom <= outer.bottom;
+
+export const boxesOf = (locator) =>
+  locator.evaluateAll((all) => all.map((one) => one.getBoundingClientRect().toJSON()));
+
 export const namesIn = (locator) => locator.evaluateAll((all) => all.map((one) => one.ariaLabel));
 
 export const test = base.extend({

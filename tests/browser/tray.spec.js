@@ -1,0 +1,105 @@
+// The paper holds only the picture, and lessons are read in the tray beside it.
+
+import { storedFriends } from '../support/programs';
+import { boxesOf, contains, expect, namesIn, overlap, test } from './support';
+
+const repeated = (presses, times) => Array(times).fill(presses).join(', ');
+
+/** The test handles of whatever is laid over the paper from outside it. */
+const lyingOnPaper = (child) =>
+  child.page.evaluate(() => {
+    const canvas = document.querySelector('[data-testid=canvas]');
+    const paper = canvas.getBoundingClientRect();
+    const allowed = [
+      'ink',
+      'stroke',
+      'ink-through-turtle',
+      'turtle',
+      'turtle-pointer',
+      'certificate',
+    ];
+    return [...document.querySelectorAll('#root *')]
+      .filter((view) => !allowed.some((id) => view.closest(`[data-testid=${id}]`)))
+      .filter((view) => {
+        const box = view.getBoundingClientRect();
+        const width = Math.min(box.right, paper.right) - Math.max(box.left, paper.left);
+        const height = Math.min(box.bottom, paper.bottom) - Math.max(box.top, paper.top);
+        // A view that spans the whole paper is the paper, its edge, or a holder of others.
+        return width > 0 && height > 0 && width * height < paper.width * paper.height;
+      })
+      .map((view) => view.closest('[data-testid]')?.dataset.testid);
+  });
+
+async function expectTilesInTray(child, count) {
+  const [tray, chip, info] = await Promise.all(
+    ['tray', 'undo', 'info'].map((id) => child.boxOf(id)),
+  );
+  const tiles = await boxesOf(child.see('lesson-item'));
+  const isAstray = (box) => !contains(tray, box) || overlap(box, chip) || overlap(box, info);
+  expect(tiles).toHaveLength(count);
+  expect([...tiles, ...(await boxesOf(child.see('mark')))].filter(isAstray)).toEqual([]);
+  expect(
+    tiles.filter((tile) => tiles.some((other) => other !== tile && overlap(tile, other))),
+  ).toEqual([]);
+}
+
+for (const [width, height, shortestSide] of [
+  [1024, 768, 584],
+  [768, 1024, 595],
+  [844, 390, 261],
+  [568, 320, 198],
+  [390, 844, 344],
+  [320, 568, 281],
+]) {
+  test(`at ${width} × ${height} twenty presses show whole, and the paper is clear and still`, async ({
+    child,
+    page,
+  }) => {
+    const isTablet = shortestSide > 500;
+    const owl = repeated(isTablet ? '2 step' : 'step', 19);
+    await page.setViewportSize({ width, height });
+    await child.open(storedFriends({ owl }, { pupil: 'owl' }));
+    const paper = await child.boxOf('canvas');
+    expect(Math.min(paper.width, paper.height)).toBeGreaterThanOrEqual(shortestSide);
+
+    const chip = await child.centreOf('undo');
+    for (const button of ['monkey', 'mouse', 'dice', 'rake']) {
+      const { x, y } = await child.centreOf(button);
+      expect(Math.hypot(x - chip.x, y - chip.y)).toBeGreaterThan(200);
+    }
+
+    for (const act of [
+      () => child.press(isTablet ? '12 step' : 'left'),
+      () =>
+        child
+          .hold('owl')
+          .then(() => child.tap('owl'))
+          .then(() => child.wait(1000)),
+    ]) {
+      await act();
+      await child.stillness();
+      await expectTilesInTray(child, 20);
+      expect([await lyingOnPaper(child), await child.boxOf('canvas')]).toEqual([[], paper]);
+    }
+    await expect(child.see('turtle-pointer').or(child.see('mark'))).toHaveCount(2);
+  });
+}
+
+test('a long lesson keeps its newest or its working command in view, and signs the rest', async ({
+  child,
+}) => {
+  const owl = `center, ${repeated('left, size', 30)}, 36 color, ${repeated('right', 8)}, step`;
+  const signs = () =>
+    Promise.all(['top', 'bottom'].map((side) => child.see(`lesson-more-${side}`).count()));
+  const names = () => namesIn(child.see('lesson-item'));
+  await child.open(storedFriends({ owl }, { pupil: 'owl' }));
+  expect([(await names()).at(-1), await signs()]).toEqual(['Step', [1, 0]]);
+  await child.hold('owl');
+  expect([(await names())[0], await signs()]).toEqual(['Center', [0, 1]]);
+  await child.tap('owl');
+  await child.wait(4500);
+  expect([await namesIn(child.see('replay').locator('[aria-current]')), await signs()]).toEqual([
+    ['Color, 36 times'],
+    [1, 1],
+  ]);
+});

@@ -21,6 +21,7 @@ export const radii = { md: 12, lg: 16 };
 export const CONSTANT_COLORS = {
   onPaper: '#26262B',
   faintOnPaper: '#73737B',
+  blueOnPaper: '#2F74E8',
   paperWash: 'rgba(255, 255, 255, 0.6)',
   onAccent: '#FFFFFF',
   green: '#1E9150',

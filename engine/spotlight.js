@@ -23,12 +23,13 @@ export function spotlightOn(jobs, { colorIndex, stepSize }) {
     for (const place of trailOf(job.place)) {
       const command = commandAt(place);
       const button = buttonOf(command);
+      const passesDone = command.repeat - place.passesLeft;
       const owner = place.caller ? commandAt(place.caller).friend : job.pupil;
       // A single press in school is over before a mark could be seen.
       const takesTime = place.caller || command.repeat > 1 || isFriend(button);
-      if (owner && takesTime) spotlight.marks[owner] = { command };
+      if (owner && takesTime) spotlight.marks[owner] = { command, passesDone };
       if (command.repeat > 1) {
-        spotlight.loops[button] ??= { passes: command.repeat, passesLeft: place.passesLeft };
+        spotlight.loops[button] ??= { passes: command.repeat, passesDone };
       }
       if (isFriend(button))
         spotlight.roles[button] = place === job.place.caller ? 'working' : 'calling';

@@ -18,10 +18,11 @@ export function PressPicture({ command: { kind, friend }, size }) {
   return <ControlPicture name={kind} size={size} color={colors.onPaper} />;
 }
 
-/** It is `size` high, and with a dice twice as wide. A mark lies within that box. */
-export function CommandPicture({ command, size, isMarked, style, testID }) {
+/** It is `size` high, and with a dice twice as wide. The one at work has `passesDone`, and a mark. */
+export function CommandPicture({ command, size, passesDone, style, testID }) {
   const { colors } = useLook();
   const { repeat } = command;
+  const isMarked = passesDone !== undefined;
   const name = labelOf(buttonOf(command));
   const margin = Math.round(size * 0.07);
   const box = { width: repeat > 1 ? 2 * size : size, height: size, padding: margin };
@@ -38,7 +39,7 @@ export function CommandPicture({ command, size, isMarked, style, testID }) {
     >
       {repeat > 1 && (
         <View style={[common.overlay, common.centred, pill, { paddingLeft: size * 0.76 }]}>
-          <DiceFace count={repeat} size={size * 0.84} />
+          <DiceFace count={repeat} done={passesDone} size={size * 0.84} />
         </View>
       )}
       <Token button={buttonOf(command)} size={size - 2 * margin} />

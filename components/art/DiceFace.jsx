@@ -24,6 +24,7 @@ const PIPS = {
   5: [...FOUR, ...MIDDLE],
   6: [...FOUR, ...opposite(COLUMN, 0)],
 };
+const inReadingOrder = (pips) => [...pips].sort(([x1, y1], [x2, y2]) => y1 - y2 || x1 - x2);
 
 // For each number of dice, their side in a 100 × 100 box and how many stand in each row.
 const CLUSTERS = {
@@ -43,18 +44,21 @@ function diceOf(count) {
     Array.from({ length }, (_, column) => [place(column, length), place(row, rows.length)]),
   );
   const pips = centres.flatMap(([x, y]) =>
-    PIPS[Math.min(count, 6)].map(([dx, dy]) => [x + dx * side, y + dy * side]),
+    inReadingOrder(PIPS[Math.min(count, 6)]).map(([dx, dy]) => [x + dx * side, y + dy * side]),
   );
   return { side, centres, pips };
 }
 
-export function DiceFace({ count, size, style }) {
+/** While it is being counted out, the pips that are `done` swell and turn blue, and the rest fade. */
+export function DiceFace({ count, done, size }) {
   const { colors } = useLook();
   const { side, centres, pips } = diceOf(count);
-  const [body, pip] =
-    count > 6 ? [colors.onPaper, colors.onAccent] : [colors.onAccent, colors.onPaper];
+  const isCounting = done !== undefined;
+  const isDark = count > 6 && !isCounting;
+  const pipColor = isDark ? colors.onAccent : colors.onPaper;
+  const radius = side * (count === 1 ? 0.14 : count > 6 || isCounting ? 0.08 : 0.1);
   return (
-    <Svg viewBox="0 0 100 100" {...square(size)} style={style}>
+    <Svg viewBox="0 0 100 100" {...square(size)}>
       {centres.map(([x, y]) => (
         <Rect
           key={`${x} ${y}`}
@@ -62,12 +66,22 @@ export function DiceFace({ count, size, style }) {
           y={y - side / 2}
           {...square(side)}
           rx={side * 0.2}
-          fill={body}
+          fill={isDark ? colors.onPaper : colors.onAccent}
           stroke={colors.onPaper}
           strokeWidth={side * 0.07}
         />
       ))}
-      <Path d={dotsPath(pips, side * (count === 1 ? 0.14 : count > 6 ? 0.08 : 0.1))} fill={pip} />
+      <Path
+        d={dotsPath(pips.slice(done), radius)}
+        fill={isCounting ? colors.faintOnPaper : pipColor}
+      />
+      {done > 0 && (
+        <Path
+          testID="pips-done"
+          d={dotsPath(pips.slice(0, done), side * (count > 6 ? 0.22 : 0.16))}
+          fill={colors.blueOnPaper}
+        />
+      )}
     </Svg>
   );
 }

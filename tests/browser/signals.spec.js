@@ -50,9 +50,9 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
       await expect(child.see('halo-monkey')).toHaveCSS('opacity', '1');
       await expect(child.see('halo-elephant')).toHaveCSS('opacity', '0.4');
       expect([
-        await dotsIn(child.see('pips-monkey')),
+        await dotsIn(child.see('lesson-item').getByTestId('pips-done')),
         await dotsIn(child.see('waiting-elephant')),
-      ]).toEqual([3, 2]);
+      ]).toEqual([1, 2]);
       await child.wait(2400);
       expect(await marked(child)).toEqual(['Size, 12 times']);
 

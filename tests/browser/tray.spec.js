@@ -103,3 +103,20 @@ test('a long lesson keeps its newest or its working command in view, and signs t
     [1, 1],
   ]);
 });
+
+test('a tapped friend’s own dice is counted in the tray, and no mark covers a face or a figure', async ({
+  child,
+}) => {
+  await child.open(storedFriends({ owl: '12 left' }));
+  await child.setDice(6);
+  await child.tap(...Array(5).fill('owl'));
+  await child.wait(1800);
+  await child.stillness();
+  expect(
+    (await child.see('tray').getByTestId('pips-owl').getAttribute('d')).match(/z/g),
+  ).toHaveLength(4);
+  await expect(child.see('owl').getByTestId('pips-owl')).toHaveCount(0);
+  const [face] = await boxesOf(child.see('owl').locator('svg'));
+  const dots = await child.boxOf('waiting-owl');
+  expect([face, await child.boxOf('figure')].filter((box) => overlap(box, dots))).toEqual([]);
+});

@@ -178,11 +178,12 @@ describe('the spotlight', () => {
     expect(play.state.spotlight).toMatchObject({
       roles: { elephant: 'calling', monkey: 'working' },
       loops: {
-        elephant: { passes: 2, passesLeft: 2 },
-        monkey: { passes: 3, passesLeft: 2 },
-        step: { passes: 36, passesLeft: 33 },
+        elephant: { passes: 2, passesDone: 0 },
+        monkey: { passes: 3, passesDone: 1 },
+        step: { passes: 36, passesDone: 3 },
       },
       waiting: { owl: 2 },
+      marks: { elephant: { passesDone: 1 }, monkey: { passesDone: 3 } },
     });
     play.finish();
     const { roles, loops, waiting } = play.state.spotlight;

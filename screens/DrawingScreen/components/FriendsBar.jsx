@@ -14,7 +14,7 @@ import { HINT } from '../../../engine/cues';
 import { FRIEND_IDS } from '../../../engine/friends';
 import { useFigure } from '../hooks/useFigure';
 import { BarButton } from './BarButton';
-import { RunMarks } from './RunMarks';
+import { WaitingDots } from './WaitingDots';
 
 const STATE_LABELS = { untrained: 'untrained', inSchool: 'in school', trained: 'trained' };
 
@@ -55,7 +55,7 @@ function FriendButton({ id }) {
       detail={STATE_LABELS[state]}
       tone={state === 'inSchool' && { backgroundColor: colors.green }}
       ringColor={state === 'inSchool' ? colors.amber : colors.green}
-      marks={<RunMarks button={id} />}
+      marks={<WaitingDots id={id} size={size} />}
     >
       <Portrait id={id} state={state} size={size} />
       {state === 'untrained' && <HatHint id={id} size={size} />}

@@ -11,7 +11,7 @@ import { INKS, useLook } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { isTurtleLost } from '../../../engine/viewport';
 import { BarButton } from './BarButton';
-import { RunMarks } from './RunMarks';
+import { Pips } from './Pips';
 
 const FAINT = { opacity: 0, transform: [{ scale: 1 }] };
 const LIT = { opacity: 1, transform: [{ scale: 1.14 }] };
@@ -54,7 +54,7 @@ export function TurtleButton({ id }) {
   const { size } = useLayout();
   const Picture = LIVE_PICTURES[id] ?? ControlPicture;
   return (
-    <BarButton id={id} marks={<RunMarks button={id} />}>
+    <BarButton id={id} marks={<Pips button={id} size={size} />}>
       <Picture name={id} size={size} />
     </BarButton>
   );

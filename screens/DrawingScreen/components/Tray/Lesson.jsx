@@ -33,6 +33,7 @@ export function Lesson({ id }) {
   const { grid } = useLayout().tray;
   const { program, state } = useToyState(({ friends }) => friends[id]);
   const marked = useToyState(({ spotlight }) => spotlight.marks[id]?.command);
+  const passesDone = useToyState(({ spotlight }) => spotlight.marks[id]?.passesDone);
 
   const isInSchool = state === 'inSchool';
   const focus = marked ?? program.at(isInSchool ? -1 : 0);
@@ -44,7 +45,12 @@ export function Lesson({ id }) {
       {/* The rows move as one, so that a tile which stays in view is not drawn again. */}
       <View style={[common.ownLayer, { transform: [{ translateY: -firstRow * cell }] }]}>
         {tiles.map((tile) => (
-          <Tile key={tile.command.id} {...tile} size={cell} isMarked={tile.command === marked} />
+          <Tile
+            key={tile.command.id}
+            {...tile}
+            size={cell}
+            passesDone={tile.command === marked ? passesDone : undefined}
+          />
         ))}
       </View>
       {hasEarlier && <More side="top" cell={cell} />}

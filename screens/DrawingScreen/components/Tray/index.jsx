@@ -12,6 +12,7 @@ import { radii, useLook, useLookStyles } from '../../../../context/LookContext';
 import { useToyState } from '../../../../context/ToyContext';
 import { pupilOf } from '../../../../engine/friends';
 import { friendInTray } from '../../../../engine/school';
+import { Pips } from '../Pips';
 import { Lesson } from './Lesson';
 
 /** A faint dot where each tile will go, so that an empty tray looks ready instead of broken. */
@@ -40,7 +41,12 @@ function Portrait({ id, isInSchool }) {
       aria-label={`${labelOf(id)}’s lesson`}
       style={[common.absolute, common.centred, square(size), corner]}
     >
-      <FriendPicture id={id} state={isInSchool && 'inSchool'} size={size * 0.86} />
+      <FriendPicture
+        id={id}
+        state={isInSchool && 'inSchool'}
+        size={size * (isInSchool ? 1 : 0.84)}
+      />
+      <Pips button={id} size={size} />
     </View>
   );
 }

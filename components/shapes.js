@@ -20,6 +20,16 @@ export function dotsPath(points, radius) {
     .join('');
 }
 
+/** Path data for a slice of the disc that fills a 100 × 100 box, clockwise from the top. */
+export function wedgePath(fromDeg, toDeg) {
+  const pointAt = (deg) => {
+    const angle = (deg * Math.PI) / 180;
+    return `${50 + 50 * Math.sin(angle)} ${50 - 50 * Math.cos(angle)}`;
+  };
+  const isLarge = Number(toDeg - fromDeg > 180);
+  return `M50 50L${pointAt(fromDeg)}A50 50 0 ${isLarge} 1 ${pointAt(toDeg)}Z`;
+}
+
 export const common = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   // Covers its parent and lets every touch through.

@@ -6,17 +6,8 @@ import { useLook } from '../../context/LookContext';
 import { buttonOf } from '../../engine/friends';
 import { labelOf } from '../labels';
 import { common } from '../shapes';
-import { ControlPicture } from './ControlPicture';
 import { DiceFace } from './DiceFace';
-import { Emoji } from './Emoji';
 import { Token } from './Token';
-
-/** The picture of the button that a command presses, to fill a disc of `size`. */
-export function PressPicture({ command: { kind, friend }, size }) {
-  const { colors } = useLook();
-  if (kind === 'call') return <Emoji name={friend} size={size * 0.76} />;
-  return <ControlPicture name={kind} size={size} color={colors.onPaper} />;
-}
 
 /** It is `size` high, and with a dice twice as wide. The one at work has `passesDone`, and a mark. */
 export function CommandPicture({ command, size, passesDone, style, testID }) {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { INKS, useLook } from '../../context/LookContext';
-import { common, disc, square } from '../shapes';
+import { common, disc, square, wedgePath } from '../shapes';
 import { Art } from './Art';
 import { DiceFace } from './DiceFace';
 import { DRAWN_ICONS } from './drawnIcons';
@@ -21,21 +21,14 @@ const GLYPHS = {
 };
 
 const FAINT = 0.22;
-
-function wedgeOf(at) {
-  const pointAt = (turn) => {
-    const angle = (2 * Math.PI * turn) / INKS.length;
-    return `${50 + 50 * Math.sin(angle)} ${50 - 50 * Math.cos(angle)}`;
-  };
-  return `M50 50L${pointAt(at)}A50 50 0 0 1 ${pointAt(at + 1)}Z`;
-}
+const WEDGE_DEG = 360 / INKS.length;
 
 const Wheel = memo(function Wheel({ size }) {
   return (
     <View style={common.overlay}>
       <Svg viewBox="0 0 100 100" {...square(size)}>
         {INKS.map(({ color }, at) => (
-          <Path key={color} d={wedgeOf(at)} fill={color} />
+          <Path key={color} d={wedgePath(at * WEDGE_DEG, (at + 1) * WEDGE_DEG)} fill={color} />
         ))}
       </Svg>
     </View>

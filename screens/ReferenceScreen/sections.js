@@ -2,7 +2,8 @@
 
 import { UNDO_MS } from '../../engine/deletion';
 import { DICE_COUNTS } from '../../engine/dice';
-import { FIGURE_SIDE } from '../../engine/figure';
+import { figureOf } from '../../engine/figure';
+import { friendKnowing, UNTRAINED_FRIENDS } from '../../engine/friends';
 import {
   MAX_LESSON_COMMANDS,
   MAX_PAGES,
@@ -14,18 +15,12 @@ import { COLOR_COUNT, STEP_LENGTHS, TURN_DEG } from '../../engine/turtle';
 const number = (value) => value.toLocaleString('en');
 const seconds = (ms) => `${ms / 1000} seconds`;
 
-const CORNERS = [
-  [0, 0],
-  [1, 0],
-  [1, 1],
-  [0, 1],
-].map((corner) => corner.map((at) => at * FIGURE_SIDE));
-const SQUARE = {
-  lines: CORNERS.map(([x1, y1], at) => {
-    const [x2, y2] = CORNERS[(at + 1) % CORNERS.length];
-    return { x1, y1, x2, y2 };
-  }),
-};
+const SIDE = [
+  { kind: 'step', repeat: 4 },
+  { kind: 'right', repeat: 3 },
+];
+const monkey = friendKnowing('monkey', Array(4).fill(SIDE).flat(), null);
+const SQUARE = figureOf({ ...UNTRAINED_FRIENDS, monkey }, 'monkey');
 
 export const INTRODUCTION =
   'Your child steers a turtle that draws with its tail, and teaches five animal friends to do ' +

@@ -1,7 +1,8 @@
 import { figureOf, MAX_FIGURE_LINES } from '../../engine/figure';
 import { friendsKnowing, SQUARE } from '../support/programs';
 
-const linesOf = (lessons) => figureOf(friendsKnowing(lessons), 'owl').lines;
+const owlFigure = (lessons) => figureOf(friendsKnowing(lessons), 'owl');
+const linesOf = (lessons) => owlFigure(lessons).lines.map(({ colorIndex, ...ends }) => ends);
 const pointsIn = (lines) =>
   lines.flatMap(({ x1, y1, x2, y2 }) => [
     [x1, y1],
@@ -25,11 +26,14 @@ test.each([
   expect(linesOf({ owl }).map(Object.values)).toEqual([line]);
 });
 
-test('a lesson that draws no line has its first command instead', () => {
-  expect(figureOf(friendsKnowing({ owl: '3 color, left' }), 'owl')).toMatchObject({
-    lines: [],
-    firstCommand: { kind: 'color' },
-  });
+test.each([
+  ['step, 3 right', { units: 40, turtle: { x: 50, y: 0, headingDeg: 90 } }],
+  ['3 left, 6 step, size', { units: 240, turtle: { x: 0, y: 50, stepSize: 'small' } }],
+  ['step, color, step, color, 6 right, step', { lines: [{ colorIndex: 0 }, { colorIndex: 2 }] }],
+  ['4 left, right', { lines: [], units: 0, turnDeg: -90, turtle: { x: 50, y: 50 } }],
+  ['3 color', { counts: { color: 3, left: 0 }, turtle: { colorIndex: 3 } }],
+])('the figure of %s tells its size, its colours and how it leaves the turtle', (owl, figure) => {
+  expect(owlFigure({ owl })).toMatchObject(figure);
 });
 
 test('it follows a called friend, and is not worked out again for any other', () => {

@@ -1,0 +1,43 @@
+// How a figure and its turtle's arrow share a badge. All lengths are in the figure's square.
+
+import { FIGURE_SIDE } from '../../engine/figure';
+
+// A figure this large fills the badge. Smaller ones shrink, though far less than on the paper.
+const FULL_UNITS = 260;
+const SHRINKING = 0.35;
+
+const ARROW_LENGTHS = { big: 44, small: 32 };
+
+/** An arrowhead's corners, as [x, y] from the pen. Like the turtle, it lies ahead of the pen. */
+export function arrowOf({ headingDeg, stepSize }, scale = 1) {
+  const angle = (headingDeg * Math.PI) / 180;
+  const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
+  const length = ARROW_LENGTHS[stepSize] * scale;
+  const corner = (across, ahead) =>
+    [across * cos + ahead * sin, across * sin - ahead * cos].map((share) => share * length);
+  return [corner(0, 0.82), corner(0.27, -0.18), corner(0, -0.06), corner(-0.27, -0.18)];
+}
+
+const spanOf = (values) => ({ from: Math.min(...values), to: Math.max(...values) });
+
+/** The `scale` of a figure's lines, the `shift` that centres them with the arrow, and that `arrow`. */
+export function figureLayout({ lines, units, turtle }) {
+  const corners = arrowOf(turtle);
+  const axes = ['x', 'y'].map((axis, at) => ({
+    ink: spanOf(lines.flatMap((line) => [line[`${axis}1`], line[`${axis}2`]])),
+    arrow: spanOf(corners.map((corner) => corner[at])),
+    pen: turtle[axis],
+  }));
+  const fitting = axes.flatMap(({ ink, arrow, pen }) => [
+    (FIGURE_SIDE - arrow.to) / Math.abs(pen - ink.from),
+    (FIGURE_SIDE + arrow.from) / Math.abs(ink.to - pen),
+  ]);
+  const scale = Math.min(1, ...fitting) * Math.min(1, units / FULL_UNITS) ** SHRINKING;
+  const shift = axes.map(({ ink, arrow, pen }) => {
+    const from = Math.min(ink.from * scale, pen * scale + arrow.from);
+    const to = Math.max(ink.to * scale, pen * scale + arrow.to);
+    return (FIGURE_SIDE - from - to) / 2;
+  });
+  const placed = (corner) => axes.map(({ pen }, at) => shift[at] + pen * scale + corner[at]);
+  return { scale, shift, arrow: corners.map(placed) };
+}

@@ -2,9 +2,13 @@
 
 export const SHAKE = 'shake'; // "No."
 export const HINT = 'hint'; // "Try holding me."
+export const SHAKE_AND_HINT = 'shakeAndHint'; // "No, but try holding me."
 export const BECKON = 'beckon'; // "I am the reason."
 export const PULSE = 'pulse'; // "This is being done."
 export const HOP = 'hop'; // "I have learned it!"
+
+export const SHAKES = [SHAKE, SHAKE_AND_HINT];
+export const HINTS = [HINT, SHAKE_AND_HINT];
 
 export const shake = (button) => ({ [button]: SHAKE });
 export const hint = (button) => ({ [button]: HINT });

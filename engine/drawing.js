@@ -1,6 +1,6 @@
 // What the turtle buttons, the dice, the friends and Rake do to the drawing.
 
-import { beckon, hint, shake } from './cues';
+import { beckon, hint, shake, SHAKE_AND_HINT } from './cues';
 import { nextDiceCount } from './dice';
 import { buttonOf, friendsReachedBy, pupilOf } from './friends';
 import { jobFor } from './jobs';
@@ -67,9 +67,9 @@ export function createDrawing({ store, clock, newId, runner, school, history }) 
     },
 
     call(friend) {
-      if (store.getState().friends[friend].state !== 'untrained') {
-        return obey({ kind: 'call', friend });
-      }
+      const { state } = store.getState().friends[friend];
+      if (state === 'trained') return obey({ kind: 'call', friend });
+      if (state === 'inSchool') return { [friend]: SHAKE_AND_HINT };
       return isInSchool() ? shake(friend) : hint(friend);
     },
 

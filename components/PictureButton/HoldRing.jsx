@@ -3,7 +3,7 @@
 import { useState } from 'react';
 
 import { useCue, useToy, useToyState } from '../../context/ToyContext';
-import { HINT } from '../../engine/cues';
+import { HINTS } from '../../engine/cues';
 import { Ring } from '../Ring';
 
 export const HINT_MS = 1300;
@@ -18,7 +18,7 @@ function Filling({ hold, ...ring }) {
 
 export function HoldRing({ button, size, color }) {
   const hold = useToyState(({ holding }) => holding[button]);
-  const hint = useCue(button, HINT);
+  const hint = useCue(button, ...HINTS);
   const ring = { size, color };
   return (
     <>

@@ -7,7 +7,7 @@ import Animated from 'react-native-reanimated';
 
 import { useLook, useLookStyles } from '../../context/LookContext';
 import { useCue, useToy } from '../../context/ToyContext';
-import { SHAKE } from '../../engine/cues';
+import { SHAKES } from '../../engine/cues';
 import { Glyph } from '../art/Glyph';
 import { assistiveProps } from '../assistive';
 import { labelOf } from '../labels';
@@ -54,7 +54,7 @@ export function PictureButton(props) {
   const { colors, reducedMotion } = useLook();
   const styles = useLookStyles(stylesFor);
   const gesture = useButtonFingers(id, size);
-  const refusal = useCue(id, SHAKE);
+  const refusal = useCue(id, ...SHAKES);
   const actions = {
     activate: () => toy.tap(id),
     ...(ringColor && { longpress: () => toy.hold(id) }),

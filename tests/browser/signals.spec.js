@@ -84,6 +84,14 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
       await expect(child.see('hint-owl')).toHaveCSS('stroke-dashoffset', '0px');
     });
 
+    test('a tapped pupil says no, and shows the medal that holding gives', async ({ child }) => {
+      await child.open(storedFriends({ owl: 'step' }, { pupil: 'owl' }));
+      const started = await child.animationsOf(() => child.tap('owl'));
+      expect(idsOf(started).sort()).toEqual(['medal-hint-owl', moves ? 'owl' : 'refusal-owl']);
+      await child.wait(800);
+      await expect(child.see('hint-owl')).toHaveCSS('stroke-dashoffset', '0px');
+    });
+
     test('the turtle paddles as it walks, and answers a touch with no other change', async ({
       child,
     }) => {
@@ -125,6 +133,24 @@ test('a badge shows the figure, and follows a called friend', async ({ child }) 
   await expect(child.see('owl').getByTestId('figure').getByTestId('big-paw')).toBeVisible();
   await child.teach('monkey', 'step');
   await expect.poll(() => figureOn(child, 'elephant')).toHaveLength(1);
+});
+
+test('on a phone, the badges of ten lessons that a child would teach all differ', async ({
+  child,
+  page,
+}) => {
+  const lessons = [
+    ['step, 3 right', 'step, 4 left', 'step', '6 step', '3 step, color, 3 step'],
+    [SQUARE, `size, ${SQUARE}, size`, '3 right', 'right', 'color'],
+  ];
+  const badges = new Set();
+  await page.setViewportSize({ width: 320, height: 568 });
+  for (const [monkey, elephant, owl, hamster, mouse] of lessons) {
+    await child.open(storedFriends({ monkey, elephant, owl, hamster, mouse }));
+    await expect(child.see('figure')).toHaveCount(5);
+    for (const figure of await child.see('figure').all()) badges.add(await figure.innerHTML());
+  }
+  expect(badges.size).toBe(10);
 });
 
 test('small steps shrink the turtle, and a small square shows through it', async ({ child }) => {

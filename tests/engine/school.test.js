@@ -61,11 +61,11 @@ test('a second friend cannot enter, and nothing changes', () => {
   expect(play.finish()).toBe(6);
 });
 
-test('the pupil cannot be asked to draw', () => {
+test('the pupil cannot be asked to draw, and hints at the hold that ends school', () => {
   const play = playground();
   play.hold('monkey');
   play.press('step');
-  expect(play.tap('monkey')).toEqual({ monkey: 'shake' });
+  expect(play.tap('monkey')).toEqual({ monkey: 'shakeAndHint' });
   expect(play.state.segments).toHaveLength(1);
   expect(play.lessonOf('monkey')).toBe('step');
 });

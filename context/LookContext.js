@@ -18,18 +18,21 @@ export const INKS = [
 export const gaps = { xs: 8, sm: 13, md: 21, lg: 34, xl: 55 };
 export const radii = { md: 12, lg: 16 };
 
+// The opacity of what is out of use while the album is open.
+export const DIMMED = 0.3;
+
 export const CONSTANT_COLORS = {
   onPaper: '#26262B',
   faintOnPaper: '#73737B',
   blueOnPaper: '#2F74E8',
-  paperWash: 'rgba(255, 255, 255, 0.6)',
   onAccent: '#FFFFFF',
   green: '#1E9150',
+  pupil: '#17743F',
   leftTurnWash: '#FFEBCB',
   rightTurnWash: '#D9D2FF',
   amber: '#FBBF24',
   amberEdge: '#8A5A00',
-  red: '#DC2F2F',
+  red: '#E23535',
   shadow: 'rgba(0, 0, 0, 0.3)',
 };
 

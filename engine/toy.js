@@ -76,6 +76,7 @@ export function createToy({ clock, newId, canvasSize }) {
   return {
     store,
     clock,
+    isInUse: (button) => Boolean(ruleFor(button)),
 
     // Fingers on buttons, and on the album's pages.
     down: presses.down,

@@ -4,7 +4,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { useLook } from '../../context/LookContext';
+import { DIMMED, useLook } from '../../context/LookContext';
 import { useCue, useToyState } from '../../context/ToyContext';
 import { BECKON, HOP } from '../../engine/cues';
 import { repeatable, transforms, transition } from '../motion';
@@ -12,7 +12,7 @@ import { common } from '../shapes';
 import { BECKON_MS } from './Halo';
 
 const SWELLS = { working: 1.1, calling: 1.04 };
-const SWELLING = transition('transform');
+const EASING = transition(['transform', 'opacity']);
 const MOVES = {
   [BECKON]: repeatable(transforms('scale', 1, 1.25, 1, 1.25, 1), BECKON_MS),
   [HOP]: repeatable(transforms('translateY', '0%', '-35%', '0%', '-18%', '0%'), 800),
@@ -34,13 +34,16 @@ function Pressed({ button, children }) {
   );
 }
 
-export function Face({ button, children }) {
+export function Face({ button, isDimmed, children }) {
   const { reducedMotion } = useLook();
   const scale = useToyState(({ spotlight }) => SWELLS[spotlight.roles[button]]);
   const cue = useCue(button, BECKON, HOP);
-  const motion = [SWELLING, scale && { transform: [{ scale }] }, cue && MOVES[cue.kind](cue.count)];
+  const motion = [scale && { transform: [{ scale }] }, cue && MOVES[cue.kind](cue.count)];
   return (
-    <Animated.View testID={`motion-${button}`} style={[common.overlay, !reducedMotion && motion]}>
+    <Animated.View
+      testID={`motion-${button}`}
+      style={[common.overlay, EASING, { opacity: isDimmed ? DIMMED : 1 }, !reducedMotion && motion]}
+    >
       <Pressed button={button}>{children}</Pressed>
     </Animated.View>
   );

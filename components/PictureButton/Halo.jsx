@@ -1,4 +1,5 @@
-// The blue ring of a button at work. It is steady on a friend, and flashes on a turtle button.
+// The blue ring of a button at work. It is steady on a friend, thinner on one that is calling
+// another, and flashes on a turtle button.
 
 import Animated from 'react-native-reanimated';
 
@@ -10,7 +11,6 @@ import { common, disc } from '../shapes';
 
 export const BECKON_MS = 1100;
 
-const OPACITIES = { working: 1, calling: 0.4 };
 const FADING = transition('opacity');
 const FLASHES = {
   [PULSE]: repeatable(fades(0, 1, 0), 360),
@@ -19,9 +19,14 @@ const FLASHES = {
 
 export function Halo({ button, size }) {
   const { colors } = useLook();
-  const opacity = useToyState(({ spotlight }) => OPACITIES[spotlight.roles[button]] ?? 0);
+  const role = useToyState(({ spotlight }) => spotlight.roles[button]);
   const cue = useCue(button, PULSE, BECKON);
-  const ring = { ...disc(size), borderWidth: size * 0.1, borderColor: colors.blue, opacity };
+  const ring = {
+    ...disc(size),
+    borderWidth: size * (role === 'calling' ? 0.04 : 0.1),
+    borderColor: colors.blue,
+    opacity: role ? 1 : 0,
+  };
   return (
     <Animated.View
       testID={`halo-${button}`}

@@ -46,7 +46,7 @@ function useButtonFingers(button, size) {
 /**
  * `detail` follows the button's name in its label. `tone` is a style for the disc. A button that
  * can be held has a `ringColor`. `children` are the picture, and `marks` lie over its rings. A
- * `covered` button is out of the keyboard's reach.
+ * `covered` button is out of the keyboard's reach. One that `isDimmed` still refuses at full strength.
  */
 export function PictureButton(props) {
   const { id, label = labelOf(id), detail, size, style, tone, ringColor, covered } = props;
@@ -70,7 +70,7 @@ export function PictureButton(props) {
         onKeyDown={keepKeyFromClicking}
         style={[square(size), style, refusal && !reducedMotion && shaking(refusal.count)]}
       >
-        <Face button={id}>
+        <Face button={id} isDimmed={props.isDimmed}>
           <View style={[common.overlay, disc(size), styles.disc, tone]} />
           <Halo button={id} size={size} />
           {ringColor && <HoldRing button={id} size={size} color={ringColor} />}
@@ -103,5 +103,5 @@ const stylesFor = (colors) =>
       borderWidth: StyleSheet.hairlineWidth,
       borderColor: colors.hairline,
     },
-    sign: { backgroundColor: colors.paperWash, opacity: 0 },
+    sign: { backgroundColor: colors.onAccent, opacity: 0 },
   });

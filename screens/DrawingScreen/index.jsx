@@ -1,21 +1,16 @@
-// The main screen: the canvas, the friends and the controls.
+// The main screen: the paper, the tray, the friends and the controls.
 
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
-import { transition } from '../../components/motion';
 import { useLookStyles } from '../../context/LookContext';
 import { useToyState } from '../../context/ToyContext';
 import { Canvas } from './components/Canvas';
 import { Certificate } from './components/Certificate';
-import { DrawingControls, RakeAndAlbum } from './components/ControlBar';
+import { ControlBar } from './components/ControlBar';
 import { FriendsBar } from './components/FriendsBar';
 import { InfoButton } from './components/InfoButton';
 import { TakeBackChip } from './components/TakeBackChip';
 import { Tray } from './components/Tray';
-
-const DIMMED = 0.3;
-const DIMMING = transition('opacity');
 
 export default function DrawingScreen() {
   const styles = useLookStyles(stylesFor);
@@ -25,17 +20,9 @@ export default function DrawingScreen() {
     <View aria-hidden={view === 'reference'} style={styles.screen}>
       <View style={styles.ground} />
       <Canvas />
-      <Animated.View
-        testID="drawing-buttons"
-        // As a prop, since a browser's box-none needs a ready-made style, and Reanimated copies them.
-        pointerEvents="box-none"
-        style={[StyleSheet.absoluteFill, DIMMING, { opacity: isInAlbum ? DIMMED : 1 }]}
-      >
-        <Tray />
-        <FriendsBar />
-        <DrawingControls />
-      </Animated.View>
-      <RakeAndAlbum />
+      <Tray />
+      <FriendsBar />
+      <ControlBar />
       <View style={[StyleSheet.absoluteFill, styles.untouchable, isInAlbum && styles.hidden]}>
         <InfoButton />
       </View>

@@ -101,8 +101,10 @@ test('the keyboard turns and restores pages', async ({ child, page }) => {
 test('the drawing buttons are dimmed and shake in album view', async ({ child }) => {
   await child.open();
   await child.openAlbum();
-  await expect(child.see('drawing-buttons')).toHaveCSS('opacity', '0.3');
-  await expect(child.see('drawing-buttons').getByRole('button')).toHaveCount(12);
+  await expect(child.see('motion-step')).toHaveCSS('opacity', '0.3');
+  await expect(child.see('motion-rake')).toHaveCSS('opacity', '1');
+  // The sign that refuses a press with reduced motion lies outside what is dimmed.
+  await expect(child.see('step')).toHaveCSS('opacity', '1');
   await expect(child.see('info')).toBeHidden();
   expect(await child.shakenBy(() => child.tap('step', 'dice', 'owl'))).toEqual([
     'step',
@@ -110,7 +112,7 @@ test('the drawing buttons are dimmed and shake in album view', async ({ child })
     'owl',
   ]);
   await child.tap('album');
-  await expect(child.see('drawing-buttons')).toHaveCSS('opacity', '1');
+  await expect(child.see('motion-step')).toHaveCSS('opacity', '1');
   expect([await child.lines(), await child.label('dice')]).toEqual([[], 'Dice, 1']);
 });
 

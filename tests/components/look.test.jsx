@@ -26,6 +26,27 @@ test.each(Object.entries(PALETTES))(
   },
 );
 
+// Each colour that signals, and those that it is shown against.
+const SIGNALS = {
+  blue: ['button', 'ground', 'tray', 'schoolTray'],
+  blueOnPaper: ['paper', 'onAccent'],
+  green: ['button', 'ground'],
+  pupil: ['ground', 'amber', 'onAccent'],
+  red: ['onAccent', 'button', 'quietButton', 'ground', 'paper'],
+  faintOnPaper: ['quietButton', 'tray', 'schoolTray'],
+  amberEdge: ['amber', 'onAccent'],
+  glyph: ['tray', 'schoolTray'],
+};
+
+test.each(Object.entries(PALETTES))('every signal has a contrast of 3 in the %s', (_, colors) => {
+  const faint = Object.entries(SIGNALS).flatMap(([signal, grounds]) =>
+    grounds
+      .filter((ground) => contrastOf(colors[signal], colors[ground]) < 3)
+      .map((ground) => `${signal} on ${ground}`),
+  );
+  expect(faint).toEqual([]);
+});
+
 test('blue and sky blue differ in lightness, and so do left and right', () => {
   const colorOf = (wanted) => INKS.find(({ name }) => name === wanted).color;
   expect(contrastOf(colorOf('blue'), colorOf('sky blue'))).toBeGreaterThan(2);
@@ -42,10 +63,16 @@ test('in any window, buttons are big enough, apart, and a margin inside the inse
         width: width + insets.left + insets.right,
         height: height + insets.top + insets.bottom,
       };
-      const { size, spots } = arrange(window, insets);
+      const { size, spots, canvas } = arrange(window, insets);
       const corners = Object.values(spots);
       const touches = (a, b) => Math.abs(a.left - b.left) < size && Math.abs(a.top - b.top) < size;
       expect(size).toBeGreaterThanOrEqual(Math.min(width, height) >= 600 ? 64 : 44);
+      const isOnPaper = ({ left, top }) =>
+        left < canvas.left + canvas.width &&
+        left + size > canvas.left &&
+        top < canvas.top + canvas.height &&
+        top + size > canvas.top;
+      expect(corners.filter(isOnPaper)).toEqual([]);
       for (const corner of corners) {
         const [left, top] = [corner.left - insets.left, corner.top - insets.top];
         expect(Math.min(left, top, width - left - size, height - top - size)).toBeGreaterThan(3.9);

@@ -26,7 +26,7 @@ export function KeepChip() {
         fills={[1, 0]}
         ms={deletion.phase === 'counting' ? UNDO_MS : 0}
         size={2 * size}
-        color={colors.blue}
+        color={colors.blueOnPaper}
       />
     </UndoChip>
   );

@@ -2,17 +2,19 @@
 
 import { PictureButton } from '../../../components/PictureButton';
 import { useLayout } from '../../../context/LayoutContext';
-import { useToyState } from '../../../context/ToyContext';
+import { useToy, useToyState } from '../../../context/ToyContext';
 
 export function BarButton({ id, ...props }) {
+  const toy = useToy();
   const { size, spots } = useLayout();
-  const covered = useToyState(({ view }) => view === 'reference');
+  const view = useToyState((state) => state.view);
   return (
     <PictureButton
       id={id}
       size={size}
       style={{ position: 'absolute', ...spots[id] }}
-      covered={covered}
+      covered={view === 'reference'}
+      isDimmed={view === 'album' && !toy.isInUse(id)}
       {...props}
     />
   );

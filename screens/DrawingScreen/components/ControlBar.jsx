@@ -65,7 +65,7 @@ function AlbumButton() {
       id="album"
       detail={[isOpen && 'open', storageFailed && 'saving failed'].filter(Boolean).join(', ')}
       tone={{ backgroundColor: isOpen ? colors.red : colors.quietButton }}
-      ringColor={colors.red}
+      ringColor={isOpen ? colors.onAccent : colors.red}
       marks={storageFailed && <SaveWarning />}
     >
       <ControlPicture
@@ -77,7 +77,7 @@ function AlbumButton() {
   );
 }
 
-export const DrawingControls = memo(function DrawingControls() {
+export const ControlBar = memo(function ControlBar() {
   return (
     <>
       <TurtleButton id="step" />
@@ -87,13 +87,6 @@ export const DrawingControls = memo(function DrawingControls() {
       <TurtleButton id="size" />
       <DiceButton />
       <TurtleButton id="center" />
-    </>
-  );
-});
-
-export const RakeAndAlbum = memo(function RakeAndAlbum() {
-  return (
-    <>
       <RakeButton />
       <AlbumButton />
     </>

@@ -26,7 +26,7 @@ function FriendButton({ id }) {
     <BarButton
       id={id}
       detail={STATE_LABELS[state]}
-      tone={state === 'inSchool' && { backgroundColor: colors.green }}
+      tone={state === 'inSchool' && { backgroundColor: colors.pupil }}
       ringColor={state === 'inSchool' ? colors.amber : colors.green}
       marks={<WaitingDots id={id} size={size} />}
     >

@@ -32,7 +32,7 @@ function PresentSize({ size }) {
 function Center({ size }) {
   const { colors, reducedMotion } = useLook();
   const isLost = useToyState((state) => state.view === 'drawing' && isTurtleLost(state));
-  const lit = { ...disc(size), backgroundColor: colors.blue };
+  const lit = { ...disc(size), backgroundColor: colors.blueOnPaper };
   return (
     <View style={[disc(size), common.centred]}>
       <ControlPicture name="center" size={size} />

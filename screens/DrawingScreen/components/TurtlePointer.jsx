@@ -31,7 +31,7 @@ function Marker() {
   const place = { transform: [{ translateX: x }, { translateY: y }] };
   const pointing = { alignItems: 'center', transform: [{ rotate: `${bearing}rad` }] };
   const facing = {
-    backgroundColor: colors.blue,
+    backgroundColor: colors.blueOnPaper,
     transform: [{ rotate: `${turtle.headingDeg}deg` }],
   };
   return (
@@ -43,7 +43,7 @@ function Marker() {
       style={[common.absolute, common.ownLayer, common.centred, box, place]}
     >
       <View style={[common.overlay, common.ownLayer, pointing]}>
-        <Glyph name="triangle" size={size * 0.28} color={colors.blue} />
+        <Glyph name="triangle" size={size * 0.28} color={colors.blueOnPaper} />
       </View>
       <View testID="pointer-turtle" style={[disc(size * 0.58), common.ownLayer, facing]}>
         <TurtlePicture size={size * 0.58} />

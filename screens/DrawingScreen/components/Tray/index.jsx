@@ -8,7 +8,7 @@ import { FriendPicture } from '../../../../components/art/FriendPicture';
 import { labelOf } from '../../../../components/labels';
 import { common, dotsPath, square } from '../../../../components/shapes';
 import { useLayout } from '../../../../context/LayoutContext';
-import { radii, useLook, useLookStyles } from '../../../../context/LookContext';
+import { DIMMED, radii, useLook, useLookStyles } from '../../../../context/LookContext';
 import { useToyState } from '../../../../context/ToyContext';
 import { pupilOf } from '../../../../engine/friends';
 import { friendInTray } from '../../../../engine/school';
@@ -54,10 +54,11 @@ function Portrait({ id, isInSchool }) {
 export const Tray = memo(function Tray() {
   const styles = useLookStyles(stylesFor);
   const { box } = useLayout().tray;
+  const isInAlbum = useToyState(({ view }) => view === 'album');
   const id = useToyState(friendInTray);
   const isInSchool = useToyState(({ friends }) => pupilOf(friends) !== null);
   return (
-    <View testID="tray" style={[common.absolute, box]}>
+    <View testID="tray" style={[common.absolute, box, isInAlbum && { opacity: DIMMED }]}>
       <View style={[common.overlay, styles.tray, isInSchool && styles.school]} />
       <Pegs />
       {id && <Portrait id={id} isInSchool={isInSchool} />}

@@ -31,6 +31,26 @@ test('the reference scrolls under a finger on a small phone, leads back, and kee
   await expect(page.getByText(/Fluent Emoji/)).toBeInViewport();
 });
 
+test('turning the device keeps the reader’s place', async ({ child, page }) => {
+  const [upright, sideways] = [
+    { width: 390, height: 844 },
+    { width: 844, height: 390 },
+  ];
+  await page.setViewportSize(upright);
+  await child.open();
+  await child.hold('info', 3200);
+  await child.nextFrames();
+  const title = page.getByText('A flower', { exact: true });
+  await title.evaluate((view) => view.scrollIntoView());
+  for (const size of [sideways, upright]) {
+    await child.nextFrames();
+    await child.resize(size);
+    await child.nextFrames();
+    const fromTop = (await title.boundingBox()).y - (await child.boxOf('reference-text')).y;
+    expect(Math.abs(fromTop)).toBeLessThan(15);
+  }
+});
+
 test('a whole play-through works on plain http, and asks for nothing but the app’s own files', async ({
   child,
   page,

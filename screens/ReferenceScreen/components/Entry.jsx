@@ -1,4 +1,4 @@
-// A heading, and entries of text beside the real button pictures.
+// Some text beside the real button picture that it explains.
 
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { Prose } from './Prose';
 
 const PICTURE_PT = 55;
 
-function Entry({ picture, state, figure, name, text }) {
+export function Entry({ picture, state, figure, name, text }) {
   const { colors } = useLook();
   const styles = useLookStyles(stylesFor);
   const isRed = picture === 'openAlbum';
@@ -32,17 +32,6 @@ function Entry({ picture, state, figure, name, text }) {
         <Prose>{text}</Prose>
       </View>
     </View>
-  );
-}
-
-export function Section({ title, entries }) {
-  return (
-    <>
-      <Prose kind="heading">{title}</Prose>
-      {entries.map((entry) => (
-        <Entry key={entry.name} {...entry} />
-      ))}
-    </>
   );
 }
 

@@ -1,0 +1,72 @@
+// A scrolling column that keeps the reader's place. Turning the device wraps the text anew, so the
+// place is not an offset but { index, share }: the child at the top, and how much of it has gone by.
+
+import { Children, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { gaps } from '../../../context/LookContext';
+
+const sumOf = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
+
+const offsetOf = ({ index, share }, heights) =>
+  sumOf(heights.slice(0, index)) + share * (heights[index] ?? 0);
+
+function placeAt(offset, heights) {
+  let index = 0;
+  while (index < heights.length - 1 && offset >= heights[index]) offset -= heights[index++];
+  return { index, share: offset / heights[index] };
+}
+
+/** `placeRef` outlives the column, so that a recipe is still there on return. */
+export function Reading({ placeRef, children }) {
+  const scrollView = useRef(null);
+  const heights = useRef([]);
+
+  const returnToPlace = () =>
+    scrollView.current?.scrollTo({
+      y: offsetOf(placeRef.current, heights.current),
+      animated: false,
+    });
+
+  function noteHeight(index, { nativeEvent }) {
+    heights.current[index] = nativeEvent.layout.height;
+    returnToPlace();
+  }
+
+  // Text that is being wrapped anew, or has closed, scrolls too. The heights then do not add up.
+  function notePlace({ nativeEvent: { contentOffset, contentSize } }) {
+    const error = Math.abs(contentSize.height - sumOf(heights.current));
+    if (error < heights.current.length / 2)
+      placeRef.current = placeAt(contentOffset.y, heights.current);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      testID="reference-text"
+      style={styles.text}
+      contentContainerStyle={styles.column}
+      onContentSizeChange={returnToPlace}
+      onScroll={notePlace}
+      scrollEventThrottle={16}
+    >
+      {Children.toArray(children).map((child, index, all) => (
+        <View
+          key={child.key}
+          onLayout={(event) => noteHeight(index, event)}
+          style={[styles.child, index === all.length - 1 && styles.last]}
+        >
+          {child}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // In a browser, a double tap must not zoom the page.
+  text: { touchAction: 'manipulation' },
+  column: { width: '100%', maxWidth: 720, alignSelf: 'center', paddingHorizontal: gaps.md },
+  child: { paddingTop: gaps.sm },
+  last: { paddingBottom: gaps.xl },
+});

@@ -29,7 +29,7 @@ const inReadingOrder = (pips) => [...pips].sort(([x1, y1], [x2, y2]) => y1 - y2 
 // For each number of dice, their side in a 100 × 100 box and how many stand in each row.
 const CLUSTERS = {
   1: { side: 70, rows: [1] },
-  2: { side: 40, rows: [2] },
+  2: { side: 44, rows: [2] },
   3: { side: 35, rows: [1, 2] },
   4: { side: 34, rows: [2, 2] },
   5: { side: 26, rows: [3, 2] },

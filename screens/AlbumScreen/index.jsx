@@ -15,7 +15,6 @@ import { PageDots } from './components/PageDots';
 import { Pager } from './components/Pager';
 import { Pages } from './components/Pages';
 import { SweptPage } from './components/SweptPage';
-import { useIsAboutToOpen } from './hooks/useIsAboutToOpen';
 
 // In a browser, a double tap or a resting palm must not zoom or pan the page.
 const FIXED = { touchAction: 'none' };
@@ -35,7 +34,7 @@ function EmptyBook() {
   );
 }
 
-function Album({ isOpen }) {
+function Album() {
   const styles = useLookStyles(stylesFor);
   const { reducedMotion } = useLook();
   const { canvas } = useLayout();
@@ -47,16 +46,15 @@ function Album({ isOpen }) {
 
   return (
     <Animated.View
-      testID={isOpen ? 'album-view' : undefined}
-      aria-hidden={!isOpen}
+      testID="album-view"
       role="group"
       aria-label={hasPages ? `Picture ${index + 1} of ${count}` : 'Album'}
-      style={[styles.shelf, canvas, isOpen ? opening : styles.unseen]}
+      style={[styles.shelf, canvas, opening]}
     >
       {hasPages && <Pages />}
       {hasPages && <Pager number={index + 1} />}
       {hasPages && <PageDots count={count} index={index} />}
-      {isOpen && isRead && count === 0 && <EmptyBook />}
+      {isRead && count === 0 && <EmptyBook />}
       <SweptPage />
       <KeepChip />
     </Animated.View>
@@ -64,8 +62,7 @@ function Album({ isOpen }) {
 }
 
 export default function AlbumScreen() {
-  const isOpen = useToyState(({ view }) => view === 'album');
-  return useIsAboutToOpen() || isOpen ? <Album isOpen={isOpen} /> : null;
+  return useToyState(({ view }) => view === 'album') ? <Album /> : null;
 }
 
 const stylesFor = (colors) =>
@@ -76,5 +73,4 @@ const stylesFor = (colors) =>
       borderRadius: radii.lg,
       overflow: 'hidden',
     },
-    unseen: { opacity: 0, pointerEvents: 'none' },
   });

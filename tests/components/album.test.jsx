@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
@@ -176,16 +176,4 @@ test('a tap beside the page restores nothing', async () => {
   const app = await browsing(1);
   app.tap('pager');
   expect(find('album-view')).toBeTruthy();
-});
-
-test('the album is built unseen during the hold, and dropped if that turns out a tap', async () => {
-  const app = await renderApp(storedAlbum(pagesOf(1)));
-  app.down('album');
-  app.wait(200);
-  expect(find('page')).toBeNull();
-  app.wait(200);
-  expect([Boolean(find('page')), find('album-view')]).toEqual([true, null]);
-  expect(screen.queryByLabelText(/^Bring back page/)).toBeNull();
-  app.up('album');
-  expect(find('page')).toBeNull();
 });

@@ -40,13 +40,3 @@ export function Sheet({ size, scale, box = { ...size, left: 0, top: 0 }, childre
     </View>
   );
 }
-
-/** The blocks of a plan, on a sheet of their own. */
-export const PlannedSheet = memo(function PlannedSheet({ blocks, size, scale }) {
-  if (blocks.length === 0) return null;
-  return (
-    <Sheet size={size} scale={scale}>
-      {blocks.map((block, at) => block && <Paths key={at} paths={block.paths} />)}
-    </Sheet>
-  );
-});

@@ -28,7 +28,7 @@ function cover(spans, from, to) {
 }
 
 /**
- * Returns a function to be given a picture's segments a stretch at a time, the newest stretch
+ * Returns a function to be given a picture's segments a block at a time, the newest block
  * first. It returns their parts that are in `view` and not drawn over later, in drawing order.
  */
 export function visibleLinesIn(view) {

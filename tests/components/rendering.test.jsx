@@ -1,8 +1,8 @@
-// What a tick may and may not render.
+// What a tick or a press may and may not render.
 
 import Svg, { Path } from 'react-native-svg';
 
-import { RECENT_SEGMENTS, TAIL_SEGMENTS } from '../../screens/DrawingScreen/components/Ink';
+import { LAYER_SEGMENTS } from '../../screens/DrawingScreen/components/inkLayers';
 import { drawnBy, pageOf, scribble, storedAlbum } from '../support/pictures';
 import { storedFriends } from '../support/programs';
 import { find, renderApp } from './support/renderApp';
@@ -11,24 +11,41 @@ const mockRenders = [];
 
 /** A module in which one component notes each of its renders. */
 function mockWatched(path, name) {
-  const { createElement, memo } = require('react');
+  const { createElement } = require('react');
   const module = jest.requireActual(path);
   const Watched = (props) => (mockRenders.push(name), createElement(module[name], props));
-  return { ...module, [name]: module[name].type ? memo(Watched) : Watched };
+  return { ...module, [name]: Watched };
 }
 
 jest.mock('../../components/PictureButton', () =>
   mockWatched('../../components/PictureButton', 'PictureButton'),
 );
-jest.mock('../../components/ink/Lines', () =>
-  mockWatched('../../components/ink/Lines', 'PlannedSheet'),
+jest.mock('../../components/art/CommandPicture', () =>
+  mockWatched('../../components/art/CommandPicture', 'CommandPicture'),
 );
+jest.mock('../../components/ink/planInk', () => {
+  const module = jest.requireActual('../../components/ink/planInk');
+  const planInk = (segments, ...rest) => {
+    if (segments.length > 0) mockRenders.push(`plan of ${segments.length}`);
+    return module.planInk(segments, ...rest);
+  };
+  return { ...module, planInk };
+});
+
+const isTile = (name) => name === 'CommandPicture';
+const otherThanTiles = () => mockRenders.filter((name) => !isTile(name));
+
+function tilesDrawnBy(action) {
+  mockRenders.length = 0;
+  action();
+  return mockRenders.filter(isTile).length;
+}
 
 async function runningOn(segmentCount) {
   const lessons = { monkey: '2 step, color, size, 3 step, center', owl: '12 monkey' };
   const app = await renderApp(storedAlbum([pageOf('p', scribble(segmentCount), { lessons })]));
   app.restore();
-  expect(mockRenders).toEqual(expect.arrayContaining(['PictureButton', 'PlannedSheet']));
+  expect(mockRenders).toContain('PictureButton');
   const picture = app.lines();
   app.tap('owl');
   mockRenders.length = 0;
@@ -37,14 +54,14 @@ async function runningOn(segmentCount) {
 }
 
 test('ticks render neither the buttons nor the settled ink', async () => {
-  const { app, picture } = await runningOn(8 * RECENT_SEGMENTS);
+  const { app, picture } = await runningOn(8 * LAYER_SEGMENTS.recent);
   expect(app.lines()).toHaveLength(picture.length + 60);
-  expect(mockRenders).toEqual([]);
+  expect(otherThanTiles()).toEqual([]);
 });
 
 test('the ink settles in one go, with no line lost or doubled, on at most three Svgs', async () => {
-  const { app, picture } = await runningOn(RECENT_SEGMENTS - TAIL_SEGMENTS);
-  expect(mockRenders).toEqual(['PlannedSheet']);
+  const { app, picture } = await runningOn(LAYER_SEGMENTS.recent - LAYER_SEGMENTS.tail);
+  expect(otherThanTiles()).toEqual(['plan of 256']);
   expect(app.lines()).toHaveLength(picture.length + 60);
   expect(app.lines().slice(0, picture.length)).toEqual(picture);
   expect(find('ink').findAllByType(Svg)).toHaveLength(3);
@@ -65,4 +82,27 @@ test('a long call that is completed at once is settled at once, in few paths', a
   app.tap('mouse', 'left');
   app.finish();
   expect(find('ink').findAllByType(Path)).toHaveLength(132);
+});
+
+test('lines that a take-back draws anew, to the same count, are not shown as they were', async () => {
+  const app = await renderApp(storedFriends({ monkey: '24 step', owl: '12 monkey' }));
+  app.tap('owl', 'right');
+  app.finish();
+  app.tap('undo');
+  expect(app.lines().map(({ x2 }) => x2)).toEqual(Array(288).fill(0));
+});
+
+test.each([5, 1800])('a press in a lesson of %i commands draws one tile', async (length) => {
+  const app = await renderApp(
+    storedFriends({ owl: Array(length).fill('left').join(', ') }, { pupil: 'owl' }),
+  );
+  const tiles = Array.from({ length: 5 }, () => tilesDrawnBy(() => app.press('step')));
+  expect(tiles).toEqual([1, 1, 1, 1, 1]);
+});
+
+test('a tick draws only the tiles whose marks change', async () => {
+  const app = await renderApp(storedFriends({ owl: '6 step, 12 left, right, color' }));
+  app.tap('owl');
+  const tiles = Array.from({ length: 8 }, () => tilesDrawnBy(() => app.wait(60)));
+  expect(tiles).toEqual([0, 0, 1, 0, 0, 0, 2, 0]);
 });

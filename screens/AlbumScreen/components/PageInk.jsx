@@ -1,17 +1,20 @@
 // A page's lines, scaled from its vectors.
 
-import { useMemo } from 'react';
+import { memo } from 'react';
 
-import { PlannedSheet } from '../../../components/ink/Lines';
-import { usePlannedInk } from '../../../components/ink/usePlannedInk';
-import { useViewport } from '../../../components/ink/useViewport';
+import { Paths, Sheet } from '../../../components/ink/Lines';
+import { planInk } from '../../../components/ink/planInk';
 import { pictureOf } from '../../../engine/album';
+import { viewportOf } from '../../../engine/viewport';
 import { usePageBox } from '../hooks/usePageBox';
 
-export function PageInk({ page }) {
+export const PageInk = memo(function PageInk({ page }) {
   const size = usePageBox();
-  const { segments, frame } = useMemo(() => pictureOf(page), [page]);
-  const viewport = useViewport(size, frame);
-  const { blocks } = usePlannedInk(segments, segments.length, viewport);
-  return <PlannedSheet blocks={blocks} size={size} scale={viewport.scale} />;
-}
+  const { segments, frame } = pictureOf(page);
+  const viewport = viewportOf(size, frame);
+  return (
+    <Sheet size={size} scale={viewport.scale}>
+      <Paths paths={planInk(segments, viewport)} />
+    </Sheet>
+  );
+});

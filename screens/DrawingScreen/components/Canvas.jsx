@@ -1,6 +1,6 @@
 // The paper, and all that lies on it, clipped to its edge. Only the turtle takes touches.
 
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { common } from '../../../components/shapes';
@@ -18,10 +18,8 @@ function Paper({ children }) {
   const styles = useLookStyles(stylesFor);
   const { canvas } = useLayout();
   const busy = useToyState((state) => state.busy);
-  const [isInkUnfinished, setInkUnfinished] = useState(false);
   return (
-    <View testID="canvas" aria-busy={busy || isInkUnfinished} style={[styles.paper, canvas]}>
-      <Pictures onUnfinished={setInkUnfinished} />
+    <View testID="canvas" aria-busy={busy} style={[styles.paper, canvas]}>
       {children}
       <View style={[common.overlay, styles.edge]} />
     </View>
@@ -31,6 +29,7 @@ function Paper({ children }) {
 export const Canvas = memo(function Canvas() {
   return (
     <Paper>
+      <Pictures />
       <Stroke />
       <Turtle />
       <InkThroughTurtle />

@@ -1,17 +1,18 @@
-// The finished lines. Any change redraws a whole Svg on a phone, so they lie on three: a short
-// tail that grows with each step, a recent layer that takes the tail when it is full, and the
-// settled layer that takes the recent one. A step then costs the same on any picture.
+// The finished lines, in the layers of inkLayers.js. Any change redraws a whole Svg on a phone, so
+// the recent layer and the tail each have their own. All are drawn in one render, so no frame can
+// lack a line.
 
-import { memo, useEffect, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 
-import { Paths, PlannedSheet, Sheet } from '../../../components/ink/Lines';
+import { Paths, Sheet } from '../../../components/ink/Lines';
 import { colorRunsOf, lineWidthAt, pathsOf } from '../../../components/ink/paths';
-import { usePlannedInk } from '../../../components/ink/usePlannedInk';
-import { useViewport } from '../../../components/ink/useViewport';
+import { PATH_BUDGET, planInk } from '../../../components/ink/planInk';
 import { useToyState } from '../../../context/ToyContext';
+import { useViewport } from '../hooks/useViewport';
+import { inkLayers, LAYER_SEGMENTS } from './inkLayers';
 
-export const TAIL_SEGMENTS = 16;
-export const RECENT_SEGMENTS = 256;
+// What the old layer leaves of the budget, at the least.
+const SETTLED_PATHS = 120;
 
 const GRID_PT = 64;
 
@@ -40,43 +41,56 @@ const Batch = memo(function Batch({ segments, from, to }) {
 });
 
 /** Lines in batches of a tail's length, so that a layer that grows builds only its new batch. */
-const Layer = memo(function Layer({ segments, from, to, size, scale }) {
+const Layer = memo(function Layer({ segments, from, to, size, viewport: { scale } }) {
   if (from === to) return null;
-  const length = Math.ceil((to - from) / TAIL_SEGMENTS);
-  const starts = Array.from({ length }, (_, batch) => from + batch * TAIL_SEGMENTS);
-  const isTail = to - from < TAIL_SEGMENTS;
+  const length = Math.ceil((to - from) / LAYER_SEGMENTS.tail);
+  const starts = Array.from({ length }, (_, batch) => from + batch * LAYER_SEGMENTS.tail);
+  const isTail = to - from < LAYER_SEGMENTS.tail;
   const box = isTail ? boxAround(segments.slice(from, to), size, scale) : undefined;
   return (
     <Sheet size={size} scale={scale} box={box}>
       {starts.map((start) => (
-        <Batch key={start} {...stretchOf(segments, start, Math.min(start + TAIL_SEGMENTS, to))} />
+        <Batch
+          key={start}
+          {...stretchOf(segments, start, Math.min(start + LAYER_SEGMENTS.tail, to))}
+        />
       ))}
     </Sheet>
   );
 });
 
-/** `onUnfinished` hears whether a big picture is still being laid on the paper. */
-export function Ink({ segments, count, frame, onUnfinished }) {
+function usePlan({ segments, from, to, newest }, viewport, budget) {
+  return useMemo(
+    () => (newest ? planInk(segments.slice(from, to), viewport, budget) : []),
+    [segments, from, to, newest, viewport, budget],
+  );
+}
+
+const PlannedLayers = memo(function PlannedLayers({ segments, from, to, size, viewport }) {
+  const old = usePlan(stretchOf(segments, 0, from), viewport, PATH_BUDGET - SETTLED_PATHS);
+  const settled = usePlan(stretchOf(segments, from, to), viewport, PATH_BUDGET - old.length);
+  if (to === 0) return null;
+  return (
+    <Sheet size={size} scale={viewport.scale}>
+      <Paths paths={old} />
+      <Paths paths={settled} />
+    </Sheet>
+  );
+});
+
+export function Ink({ segments, count, frame }) {
   const size = useToyState((state) => state.canvasSize);
   const viewport = useViewport(size, frame);
-  // Lines that arrive all at once, from a page or a completed run, are settled all at once.
-  const [arrived, setArrived] = useState(count);
-  const toSettle = Math.max(count - (count % RECENT_SEGMENTS), arrived <= count ? arrived : 0);
-  const settled = usePlannedInk(segments, toSettle, viewport);
-  if (count - Math.max(arrived, settled.count) > 2 * RECENT_SEGMENTS) setArrived(count);
-  useEffect(() => onUnfinished?.(!settled.isWhole), [onUnfinished, settled.isWhole]);
+  const [earlier, setEarlier] = useState();
+  const starts = inkLayers(count, earlier);
+  if (starts !== earlier) setEarlier(starts);
 
-  // The recent layer keeps its lines until the settled one shows them.
-  const behind = toSettle - settled.count;
-  const isHandingOver = toSettle !== arrived && behind > 0 && behind <= RECENT_SEGMENTS;
-  const recentFrom = isHandingOver ? settled.count : toSettle;
-  const tailFrom = count - ((count - recentFrom) % TAIL_SEGMENTS);
-  const paper = { size, scale: viewport.scale };
+  const paper = { size, viewport };
   return (
     <>
-      <PlannedSheet {...paper} blocks={settled.blocks} />
-      <Layer {...paper} {...stretchOf(segments, recentFrom, tailFrom)} />
-      <Layer {...paper} {...stretchOf(segments, tailFrom, count)} />
+      <PlannedLayers {...paper} {...stretchOf(segments, starts.settled, starts.recent)} />
+      <Layer {...paper} {...stretchOf(segments, starts.recent, starts.tail)} />
+      <Layer {...paper} {...stretchOf(segments, starts.tail, count)} />
     </>
   );
 }

@@ -12,17 +12,17 @@ import { useToyState } from '../../../context/ToyContext';
 import { RAKE_MS } from '../../../engine/drawing';
 import { Ink } from './Ink';
 
-function Lines({ raked, onUnfinished }) {
+function Lines({ raked }) {
   const segments = useToyState((state) => (raked ?? state).segments);
   const frame = useToyState((state) => (raked ?? state).frame);
   // The turtle draws the newest line itself, as it walks.
   const count = useToyState(
     ({ segmentCount, stroke }) => raked?.segmentCount ?? segmentCount - (stroke ? 1 : 0),
   );
-  return <Ink segments={segments} count={count} frame={frame} onUnfinished={onUnfinished} />;
+  return <Ink segments={segments} count={count} frame={frame} />;
 }
 
-function Picture({ raked, onUnfinished }) {
+function Picture({ raked }) {
   const { reducedMotion } = useLook();
   const { canvas, spots, size } = useLayout();
   const chip = middleOf(spots.undo, size, canvas);
@@ -31,16 +31,13 @@ function Picture({ raked, onUnfinished }) {
       testID={raked ? 'raked-ink' : 'ink'}
       style={[common.overlay, raked && vanishInto(chip, { ms: RAKE_MS, reducedMotion })]}
     >
-      <Lines raked={raked} onUnfinished={onUnfinished} />
+      <Lines raked={raked} />
     </Animated.View>
   );
 }
 
-export const Pictures = memo(function Pictures({ onUnfinished }) {
+export const Pictures = memo(function Pictures() {
   const pictureId = useToyState((state) => state.pictureId);
   const raked = useToyState((state) => state.raked);
-  return [
-    raked && <Picture key={raked.pictureId} raked={raked} />,
-    <Picture key={pictureId} onUnfinished={onUnfinished} />,
-  ];
+  return [raked && <Picture key={raked.pictureId} raked={raked} />, <Picture key={pictureId} />];
 });

@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 
-import { viewportOf } from '../../engine/viewport';
+import { viewportOf } from '../../../engine/viewport';
 
 export function useViewport(size, frame) {
   const { scale, width, height } = viewportOf(size, frame);

@@ -15,7 +15,6 @@ import { Tray } from './components/Tray';
 export default function DrawingScreen() {
   const styles = useLookStyles(stylesFor);
   const view = useToyState((state) => state.view);
-  const isInAlbum = view === 'album';
   return (
     <View aria-hidden={view === 'reference'} style={styles.screen}>
       <View style={styles.ground} />
@@ -23,9 +22,7 @@ export default function DrawingScreen() {
       <Tray />
       <FriendsBar />
       <ControlBar />
-      <View style={[StyleSheet.absoluteFill, styles.untouchable, isInAlbum && styles.hidden]}>
-        <InfoButton />
-      </View>
+      {view !== 'album' && <InfoButton />}
       <TakeBackChip />
       {view === 'drawing' && <Certificate />}
     </View>
@@ -35,8 +32,6 @@ export default function DrawingScreen() {
 const stylesFor = (colors) =>
   StyleSheet.create({
     screen: { flex: 1 },
-    untouchable: { pointerEvents: 'box-none' },
-    hidden: { display: 'none' },
     // In a browser a resting palm would pan the page and cancel every other finger. The rule is on
     // a view of its own because, above the ink, it would cost time for every line on every frame.
     ground: { flex: 1, backgroundColor: colors.ground, touchAction: 'none' },

@@ -104,6 +104,15 @@ test.each([
   expect([handled, find(view), listeners.size]).toEqual([[true], null, 0]);
 });
 
+test('the info button is away while the album is open, and works afterwards', async () => {
+  const app = await browsing(1);
+  expect(find('info')).toBeNull();
+  app.tap('album');
+  app.wait(600);
+  app.hold('info', 3000);
+  expect(find('reference')).toBeTruthy();
+});
+
 test('after swipes back to back and a nudge, each hold deletes the page in view', async () => {
   const app = await browsing(8);
   for (let swipe = 0; swipe < 5; swipe++) {

@@ -20,12 +20,24 @@ function keyframesOf(poses, stretch = 1) {
   return css.keyframes(Object.fromEntries(timed.map(([at, pose]) => [offsetOf(at), pose])));
 }
 
-/** A style that plays the poses when it is applied. */
-export const animation = (poses, ms, settings) => ({
+// On a phone an animation is pending for its first frame, and unless it fills backwards the view
+// shows its plain style meanwhile.
+const playing = (poses, ms, settings) => ({
   animationName: keyframesOf(poses),
   animationDuration: ms,
   animationTimingFunction: 'ease-in-out',
+  animationFillMode: 'backwards',
   ...settings,
+});
+
+/**
+ * A style that plays the poses when it is applied, and stays in the last. A phone shows a new view
+ * before it has heard of its animation, so the first pose's opacity is also the plain one.
+ */
+export const animation = (poses, ms, settings) => ({
+  ...playing(poses, ms, settings),
+  animationFillMode: 'both',
+  opacity: poses[0].opacity ?? 1,
 });
 
 /**
@@ -33,7 +45,7 @@ export const animation = (poses, ms, settings) => ({
  * Only a change of keyframes restarts an animation, so it takes turns with an all but equal twin.
  */
 export function repeatable(poses, ms, settings) {
-  const style = animation(poses, ms, settings);
+  const style = playing(poses, ms, settings);
   const twins = [style, { ...style, animationName: keyframesOf(poses, 0.9999) }];
   return (count) => twins[count % 2];
 }
@@ -55,7 +67,7 @@ export const GROW_IN = animation(
   { animationTimingFunction: 'ease-out' },
 );
 
-const LEAVING = { animationTimingFunction: 'ease-in', animationFillMode: 'forwards' };
+const LEAVING = { animationTimingFunction: 'ease-in' };
 const FADE_OUT = animation(fades(1, 0), QUICK_MS, LEAVING);
 const SHRINK = animation(transforms('scale', 1, 0.001), QUICK_MS, LEAVING);
 

@@ -12,11 +12,12 @@ import {
 import { pagesOf, storedAlbum } from '../support/pictures';
 import { renderApp } from './support/renderApp';
 
-test('every animation and transition is one that a phone can play', async () => {
+test('every animation and transition is one that a phone can play, from its first frame', async () => {
   const app = await renderApp(storedAlbum(pagesOf(1)));
   const [animations, transitions] = [new Map(), new Set()];
   const acts = [
     () => app.tap('owl', 'album', 'turtle'),
+    () => app.tap('step'),
     () => app.teach('owl', '12 step'),
     () => app.tap('album', 'rake'),
     () => app.teach('mouse', 'owl'),
@@ -28,6 +29,8 @@ test('every animation and transition is one that a phone can play', async () => 
     act();
     for (const { props } of screen.UNSAFE_root.findAll((node) => Array.isArray(node.props.style))) {
       const style = StyleSheet.flatten(props.style);
+      // iOS recycles such a view, and its gesture stays on the old one.
+      expect(style.display).not.toBe('none');
       if (style.animationName) animations.set(style.animationName, style);
       if (style.transitionProperty) transitions.add(style);
     }
@@ -35,11 +38,13 @@ test('every animation and transition is one that a phone can play', async () => 
 
   expect(animations.size).toBeGreaterThanOrEqual(15);
   for (const [{ cssRules }, style] of animations) {
-    expect(normalizeSingleCSSAnimationSettings(style).duration).toBeGreaterThan(0);
+    const { duration, fillMode } = normalizeSingleCSSAnimationSettings(style);
+    expect(duration).toBeGreaterThan(0);
+    expect(fillMode).toMatch(/backwards|both/);
+    const [firstPose] = Object.values(cssRules);
+    if ('opacity' in firstPose) expect(style.opacity).toBe(firstPose.opacity);
     const { propKeyframes } = normalizeAnimationKeyframes(cssRules, 'RCTView');
-    expect(Object.keys(propKeyframes).sort()).toEqual(
-      Object.keys(Object.values(cssRules)[0]).sort(),
-    );
+    expect(Object.keys(propKeyframes).sort()).toEqual(Object.keys(firstPose).sort());
   }
   expect(transitions.size).toBeGreaterThan(0);
   for (const style of transitions) expect(normalizeCSSTransitionProperties(style)).not.toBeNull();

@@ -57,5 +57,5 @@ const stylesFor = (colors) =>
   StyleSheet.create({
     // The page under the shade stays opaque, so that it hides its successor as it is swept away.
     shade: { backgroundColor: colors.shelf, borderRadius: radii.md },
-    outline: { borderWidth: gaps.xs, borderColor: colors.red, borderRadius: radii.md, opacity: 0 },
+    outline: { borderWidth: gaps.xs, borderColor: colors.red, borderRadius: radii.md },
   });

@@ -10,10 +10,7 @@ import { useLook } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
 import { FLASH_MS } from '../../../engine/album';
 
-const FADING = animation(fades(1, 0), FLASH_MS, {
-  animationTimingFunction: 'ease-in',
-  animationFillMode: 'forwards',
-});
+const FADING = animation(fades(1, 0), FLASH_MS, { animationTimingFunction: 'ease-in' });
 
 export function CameraFlash() {
   const { colors, reducedMotion } = useLook();

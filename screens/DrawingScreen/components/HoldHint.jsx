@@ -27,12 +27,7 @@ export function HoldHint({ id, isInSchool, size }) {
       <Animated.View
         key={hint.count}
         testID={`${isInSchool ? 'medal' : 'hat'}-hint-${id}`}
-        style={[
-          common.overlay,
-          AT_THE_BADGE,
-          { opacity: 0 },
-          reducedMotion ? FADING_ON : DIPPING_ON,
-        ]}
+        style={[common.overlay, AT_THE_BADGE, reducedMotion ? FADING_ON : DIPPING_ON]}
       >
         {isInSchool ? <Emoji name="medal" size={size * 0.6} /> : <Hat size={size} />}
       </Animated.View>

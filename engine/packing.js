@@ -15,14 +15,25 @@ const STRIDES = ['big', 'small'].flatMap((stepSize) =>
 );
 const FIRST_LETTER_CODE = LETTERS.charCodeAt(0);
 
+// Phones run JavaScript with no JIT, where a closure or an array for each segment costs dearly.
+const keyOf = (dx, dy) => 100 * Math.round(dx) + Math.round(dy);
+const STRIDES_BY_KEY = new Map(
+  STRIDES.map((one, at) => [keyOf(one.dx, one.dy), { ...one, letter: LETTERS[at] }]),
+);
+
+function letterOf({ x1, y1, x2, y2 }) {
+  const nearest = STRIDES_BY_KEY.get(keyOf(x2 - x1, y2 - y1));
+  return nearest && x1 + nearest.dx === x2 && y1 + nearest.dy === y2 ? nearest.letter : null;
+}
+
 /** Throws on a segment that the format cannot hold, since its page would vanish on relaunch. */
 export function packSegments(segments) {
   const marks = [];
   let last = { x2: 0, y2: 0, colorIndex: 0 };
   for (const segment of segments) {
-    const { x1, y1, x2, y2, colorIndex } = segment;
+    const { x1, y1, colorIndex } = segment;
     const joinsLast = x1 === last.x2 && y1 === last.y2;
-    const letter = LETTERS[STRIDES.findIndex(({ dx, dy }) => x1 + dx === x2 && y1 + dy === y2)];
+    const letter = letterOf(segment);
     if (!letter || !COLOR_DIGITS[colorIndex] || !(joinsLast || (x1 === 0 && y1 === 0))) {
       throw new Error(`Cannot pack the segment ${JSON.stringify(segment)}`);
     }

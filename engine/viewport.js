@@ -35,15 +35,12 @@ function crossings(from, to, extent) {
 
 const extentFor = (a, b) => 2 * (Math.max(Math.abs(a), Math.abs(b)) + INK_MARGIN);
 
-/**
- * The frame, grown to hold the part of a segment that is in `view`. It never outgrows that view,
- * so drawing changes no scale, and it is in whole units, so rounding errors cannot add up.
- */
-export function frameWith(frame, segment, view) {
-  const { x1, y1, x2, y2 } = segment;
-  const isHeld = extentFor(x1, x2) <= frame.width && extentFor(y1, y2) <= frame.height;
-  if (isHeld || isOutside(segment, view)) return frame;
+function isWithin(a, b, extent) {
+  const reach = extent / 2 - INK_MARGIN;
+  return a >= -reach && a <= reach && b >= -reach && b <= reach;
+}
 
+function grownFrame(frame, { x1, y1, x2, y2 }, view) {
   const [alongX, alongY] = [crossings(x1, x2, view.width), crossings(y1, y2, view.height)];
   const [enters, leaves] = [Math.max(alongX[0], alongY[0]), Math.min(alongX[1], alongY[1])];
   if (enters > leaves) return frame;
@@ -54,6 +51,16 @@ export function frameWith(frame, segment, view) {
   }
   const [width, height] = [grown('width', x1, x2), grown('height', y1, y2)];
   return width === frame.width && height === frame.height ? frame : { width, height };
+}
+
+/**
+ * The frame, grown to hold the part of a segment that is in `view`. It never outgrows that view,
+ * so drawing changes no scale, and it is in whole units, so rounding errors cannot add up.
+ */
+export function frameWith(frame, segment, view) {
+  const { x1, y1, x2, y2 } = segment;
+  const isHeld = isWithin(x1, x2, frame.width) && isWithin(y1, y2, frame.height);
+  return isHeld || isOutside(segment, view) ? frame : grownFrame(frame, segment, view);
 }
 
 /** The frame of a picture, given the units that were in view of it. */

@@ -14,7 +14,8 @@ function cover(spans, from, to) {
   let first = 0;
   while (first < spans.length && spans[first + 1] < from - FINENESS) first += 2;
   const gaps = [];
-  let [next, reached] = [first, from];
+  let next = first;
+  let reached = from;
   for (; next < spans.length && spans[next] <= to + FINENESS; next += 2) {
     if (spans[next] > reached + FINENESS) gaps.push(reached, spans[next]);
     reached = Math.max(reached, spans[next + 1]);
@@ -36,10 +37,12 @@ export function visibleLinesIn(view) {
 
   function keepVisible(segment, kept) {
     const { x1, y1, x2, y2, colorIndex } = segment;
-    const [dx, dy] = [x2 - x1, y2 - y1];
+    const dx = x2 - x1;
+    const dy = y2 - y1;
     // A step and its reverse get the same unit vector, and a signed length along it.
     const length = Math.sqrt(dx * dx + dy * dy) * Math.sign(dx || dy);
-    const [ux, uy] = [dx / length, dy / length];
+    const ux = dx / length;
+    const uy = dy / length;
     const key = 16 * Math.round((x1 * uy - y1 * ux) / FINENESS) + Math.round(uy * 8);
     const start = x1 * ux + y1 * uy;
     const from = Math.min(start, start + length);
@@ -50,7 +53,8 @@ export function visibleLinesIn(view) {
     const gaps = spans ? cover(spans, from, to) : [from, to];
     if (gaps[0] === from && gaps[1] === to) return kept.push(segment);
     for (let at = 0; at < gaps.length; at += 2) {
-      const [a, b] = [gaps[at] - start, gaps[at + 1] - start];
+      const a = gaps[at] - start;
+      const b = gaps[at + 1] - start;
       kept.push({ x1: x1 + a * ux, y1: y1 + a * uy, x2: x1 + b * ux, y2: y1 + b * uy, colorIndex });
     }
   }

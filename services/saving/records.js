@@ -45,7 +45,7 @@ const Page = v.pipe(
     segments: v.string(),
     canvasW: Extent,
     canvasH: Extent,
-    certificates: v.strictObject(perFriend(() => Program)),
+    certificates: v.strictObject(perFriend(() => v.nullish(Program, []))),
     finalTurtle: v.object({
       x: Finite,
       y: Finite,

@@ -83,6 +83,14 @@ describe('damage costs only its page, which stays in storage', () => {
   });
 });
 
+test('a page that lacks one certificate opens with that friend untrained', async () => {
+  const page = pageOf('p', scribble(2), { lessons: { monkey: 'left', owl: 'step' } });
+  delete page.certificates.owl;
+  const play = await launch(createMemoryStorage(storedAlbum([page])));
+  play.restorePage('p');
+  expect([play.lessonOf('monkey'), play.state.friends.owl.state]).toEqual(['left', 'untrained']);
+});
+
 test.each(['["p1", "p', '{}', '[1, 2]', '["p1"]', '["p1", "p1", "lost"]', undefined])(
   'the list %s is rebuilt from the page keys',
   async (list) => {

@@ -1,7 +1,7 @@
 // The figure on a friend's badge: what it draws from a fresh start, fitted to a square, and how it
 // leaves the turtle.
 
-import { friendsReachedBy } from './friends';
+import { beforeSchool, friendsReachedBy, pupilOf } from './friends';
 import { advanceJob, commandAt, jobFor } from './jobs';
 import { FRESH_TURTLE, perform, TURN_DEG } from './turtle';
 
@@ -91,9 +91,12 @@ const figures = new WeakMap(); // by program, with the programs that it called a
 /**
  * The figure's `lines` and final `turtle` in the square, the `units` that the square's side stands
  * for, the net `turnDeg` clockwise, and the `counts` of each primitive. The same object comes back
- * until a lesson behind it changes.
+ * until a lesson behind it changes. A pupil counts with its old lesson, so that a press in school
+ * costs its callers no replay.
  */
-export function figureOf(friends, id) {
+export function figureOf(present, id) {
+  const pupil = pupilOf(present);
+  const friends = pupil ? { ...present, [pupil]: beforeSchool(present[pupil]) } : present;
   const programs = friendsReachedBy(friends, id).map((reached) => friends[reached].program);
   const known = figures.get(programs[0]);
   if (known?.programs.every((program, at) => program === programs[at])) return known.figure;

@@ -1,5 +1,6 @@
 // A friend, with its hat while in school and its certificate badge once trained.
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -43,7 +44,7 @@ export function Hat({ size, testID }) {
   );
 }
 
-export function FriendPicture({ id, state, figure, size }) {
+export const FriendPicture = memo(function FriendPicture({ id, state, figure, size }) {
   // A trained friend leans aside to hold up its certificate, and a pupil ducks under its hat.
   const aside = {
     trained: { marginRight: size * 0.36, marginBottom: size * 0.39 },
@@ -58,7 +59,7 @@ export function FriendPicture({ id, state, figure, size }) {
       {state === 'trained' && <Badge figure={figure} size={size} />}
     </View>
   );
-}
+});
 
 const stylesFor = (colors) =>
   StyleSheet.create({

@@ -1,4 +1,5 @@
 import { figureOf, MAX_FIGURE_LINES } from '../../engine/figure';
+import { inSchool } from '../../engine/friends';
 import { friendsKnowing, SQUARE } from '../support/programs';
 
 const owlFigure = (lessons) => figureOf(friendsKnowing(lessons), 'owl');
@@ -36,11 +37,14 @@ test.each([
   expect(owlFigure({ owl })).toMatchObject(figure);
 });
 
-test('it follows a called friend, and is not worked out again for any other', () => {
+test('it follows a called friend out of school, and is not worked out again otherwise', () => {
   const friends = friendsKnowing({ monkey: SQUARE, owl: 'monkey' });
   const { monkey, mouse } = friendsKnowing({ monkey: 'step', mouse: 'step' });
   const figure = figureOf(friends, 'owl');
   expect(figureOf({ ...friends, mouse }, 'owl')).toBe(figure);
+  expect(figureOf({ ...friends, monkey: inSchool(friends.monkey, monkey.program) }, 'owl')).toBe(
+    figure,
+  );
   expect(figureOf({ ...friends, monkey }, 'owl').lines).toHaveLength(1);
 });
 

@@ -1,11 +1,9 @@
-// What a trained friend draws. Working it out may take a whole replay, so it waits until the
-// press or the launch that called for it has been shown.
+// What a friend's badge shows, or null if it is not trained.
 
-import { useFrameLater } from '../../../components/useFrameLater';
 import { useToyState } from '../../../context/ToyContext';
 import { figureOf } from '../../../engine/figure';
 
 export function useFigure(id) {
-  const friends = useFrameLater(useToyState((state) => state.friends));
+  const friends = useToyState((state) => state.friends);
   return friends[id].state === 'trained' ? figureOf(friends, id) : null;
 }

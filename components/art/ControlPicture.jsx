@@ -1,8 +1,6 @@
 // The picture of a control, the same on its button, in a lesson and in the reference.
 
-import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { INKS, useLook } from '../../context/LookContext';
 import { common, disc, square, wedgePath } from '../shapes';
@@ -23,17 +21,10 @@ const GLYPHS = {
 const FAINT = 0.22;
 const WEDGE_DEG = 360 / INKS.length;
 
-const Wheel = memo(function Wheel({ size }) {
-  return (
-    <View style={common.overlay}>
-      <Svg viewBox="0 0 100 100" {...square(size)}>
-        {INKS.map(({ color }, at) => (
-          <Path key={color} d={wedgePath(at * WEDGE_DEG, (at + 1) * WEDGE_DEG)} fill={color} />
-        ))}
-      </Svg>
-    </View>
-  );
-});
+const WHEEL = INKS.map(
+  ({ color }, at) =>
+    `<path d="${wedgePath(at * WEDGE_DEG, (at + 1) * WEDGE_DEG)}" fill="${color}"/>`,
+).join('');
 
 /** A brush in a wheel of all the inks: "next colour". On the button it is in the present `paint`. */
 export function ColorPicture({ size, paint }) {
@@ -42,10 +33,10 @@ export function ColorPicture({ size, paint }) {
   const potSize = size * (paint ? 0.66 : 0.48);
   return (
     <View style={[square(size * 0.84), common.centred]}>
-      <Wheel size={size * 0.84} />
+      <Art markup={WHEEL} size={size * 0.84} />
       <View
         testID="paint"
-        style={[disc(potSize), common.centred, pot, { borderWidth: size * 0.04 }]}
+        style={[common.absolute, disc(potSize), common.centred, pot, { borderWidth: size * 0.04 }]}
       >
         <Glyph
           name="brush"

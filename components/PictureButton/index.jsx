@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { useLook, useLookStyles } from '../../context/LookContext';
-import { useCue, useToy } from '../../context/ToyContext';
+import { useCue, useToy, useToyState } from '../../context/ToyContext';
 import { SHAKES } from '../../engine/cues';
 import { Glyph } from '../art/Glyph';
 import { assistiveProps } from '../assistive';
@@ -43,55 +43,57 @@ function useButtonFingers(button, size) {
   return useFingers(button, listener, size);
 }
 
-/**
- * `detail` follows the button's name in its label. `tone` is a style for the disc. A button that
- * can be held has a `ringColor`. `children` are the picture, and `marks` lie over its rings. A
- * `covered` button is out of the keyboard's reach. One that `isDimmed` still refuses at full strength.
- */
-export function PictureButton(props) {
-  const { id, label = labelOf(id), detail, size, style, tone, ringColor, covered } = props;
+/** The view that is touched, named and shaken. A new label or a refusal renders nothing within it. */
+function Target({ id, label = labelOf(id), detail, size, style, ringColor, covered, children }) {
   const toy = useToy();
   const { colors, reducedMotion } = useLook();
   const styles = useLookStyles(stylesFor);
-  const gesture = useButtonFingers(id, size);
+  const name = useToyState((state) => (typeof label === 'function' ? label(state) : label));
   const refusal = useCue(id, ...SHAKES);
   const actions = {
     activate: () => toy.tap(id),
     ...(ringColor && { longpress: () => toy.hold(id) }),
   };
-
+  const sign = [common.overlay, disc(size), common.centred, styles.sign];
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View
-        testID={id}
-        aria-label={detail ? `${label}, ${detail}` : label}
-        {...assistiveProps(actions)}
-        tabIndex={covered ? -1 : 0}
-        onKeyDown={keepKeyFromClicking}
-        style={[square(size), style, refusal && !reducedMotion && shaking(refusal.count)]}
-      >
-        <Face button={id} isDimmed={props.isDimmed}>
+    <Animated.View
+      testID={id}
+      aria-label={detail ? `${name}, ${detail}` : name}
+      {...assistiveProps(actions)}
+      tabIndex={covered ? -1 : 0}
+      onKeyDown={keepKeyFromClicking}
+      style={[square(size), style, refusal && !reducedMotion && shaking(refusal.count)]}
+    >
+      {children}
+      {refusal && reducedMotion && (
+        <Animated.View testID={`refusal-${id}`} style={[sign, showingSign(refusal.count)]}>
+          <Glyph name="cancel" size={size} color={colors.red} />
+        </Animated.View>
+      )}
+    </Animated.View>
+  );
+}
+
+/**
+ * `label` is a text or a function of the toy's state, and `detail` follows it. `tone` is a style for
+ * the disc. A button that can be held has a `ringColor`. `children` are the picture, and `marks` lie
+ * over its rings. A `covered` button is out of the keyboard's reach. One that `isDimmed` still
+ * refuses at full strength.
+ */
+export function PictureButton({ tone, isDimmed, marks, children, ...target }) {
+  const { id, size, ringColor } = target;
+  const styles = useLookStyles(stylesFor);
+  return (
+    <GestureDetector gesture={useButtonFingers(id, size)}>
+      <Target {...target}>
+        <Face button={id} isDimmed={isDimmed}>
           <View style={[common.overlay, disc(size), styles.disc, tone]} />
           <Halo button={id} size={size} />
           {ringColor && <HoldRing button={id} size={size} color={ringColor} />}
-          <View>{props.children}</View>
-          {props.marks}
+          <View>{children}</View>
+          {marks}
         </Face>
-        {refusal && reducedMotion && (
-          <Animated.View
-            testID={`refusal-${id}`}
-            style={[
-              common.overlay,
-              disc(size),
-              common.centred,
-              styles.sign,
-              showingSign(refusal.count),
-            ]}
-          >
-            <Glyph name="cancel" size={size} color={colors.red} />
-          </Animated.View>
-        )}
-      </Animated.View>
+      </Target>
     </GestureDetector>
   );
 }

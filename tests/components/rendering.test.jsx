@@ -100,6 +100,14 @@ test.each([5, 1800])('a press in a lesson of %i commands draws one tile', async 
   expect(tiles).toEqual([1, 1, 1, 1, 1]);
 });
 
+test('a press changes the chip’s picture without rendering any button', async () => {
+  const app = await renderApp();
+  app.press('step');
+  mockRenders.length = 0;
+  app.press('left');
+  expect([Boolean(find('token-left')), mockRenders]).toEqual([true, []]);
+});
+
 test('a tick draws only the tiles whose marks change', async () => {
   const app = await renderApp(storedFriends({ owl: '6 step, 12 left, right, color' }));
   app.tap('owl');

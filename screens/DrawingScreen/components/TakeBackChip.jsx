@@ -8,29 +8,22 @@ import { useLayout } from '../../../context/LayoutContext';
 import { useToyState } from '../../../context/ToyContext';
 import { lastActOf } from '../../../engine/history';
 
-function nameOf(kind, button) {
-  if (kind === 'page') return 'the album page';
-  return kind === 'school' ? `${labelOf(button)} going to school` : labelOf(button);
+function labelFor(state) {
+  const { kind, button } = lastActOf(state) ?? {};
+  if (kind === 'page') return 'Take back the album page';
+  return `Take back ${labelOf(button)}${kind === 'school' ? ' going to school' : ''}`;
 }
 
-function ActPicture({ kind, button, size }) {
+function ActPicture({ size }) {
+  const kind = useToyState((state) => lastActOf(state)?.kind);
+  const button = useToyState((state) => lastActOf(state)?.button);
   if (kind === 'school') return <FriendPicture id={button} state="inSchool" size={size} />;
   return <Token button={kind === 'page' ? 'openAlbum' : button} size={size} />;
 }
 
 export function TakeBackChip() {
   const { size, spots } = useLayout();
-  const kind = useToyState((state) => state.view === 'drawing' && lastActOf(state)?.kind);
-  const button = useToyState((state) => lastActOf(state)?.button);
-  if (!kind) return null;
-  return (
-    <UndoChip
-      label={`Take back ${nameOf(kind, button)}`}
-      size={size}
-      corner={spots.undo}
-      picture={
-        <ActPicture kind={kind} button={button} size={Math.round(size * CHIP_PICTURE_SHARE)} />
-      }
-    />
-  );
+  const isShown = useToyState((state) => state.view === 'drawing' && Boolean(lastActOf(state)));
+  const picture = <ActPicture size={Math.round(size * CHIP_PICTURE_SHARE)} />;
+  return isShown && <UndoChip label={labelFor} size={size} corner={spots.undo} picture={picture} />;
 }

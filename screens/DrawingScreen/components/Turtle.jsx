@@ -39,18 +39,24 @@ const InkRing = memo(function InkRing({ size }) {
   return <View style={[common.overlay, disc(size), { borderWidth: size * 0.055, borderColor }]} />;
 });
 
-const Body = memo(function Body({ size }) {
+function PaddlingTurtle({ size }) {
   const { reducedMotion } = useLook();
   const step = useCue('step', PULSE);
+  return (
+    <TurtlePicture size={size} flipperStyle={step && !reducedMotion && paddling(step.count)} />
+  );
+}
+
+const Body = memo(function Body({ size }) {
+  const { reducedMotion } = useLook();
   const [touches, setTouches] = useState(0);
   const listener = useMemo(() => ({ down: () => setTouches((count) => count + 1) }), []);
   const reaction = touches > 0 && (reducedMotion ? blinking : wriggling)(touches);
-  const paddle = step && !reducedMotion && paddling(step.count);
   return (
     <GestureDetector gesture={useFingers('turtle', listener)}>
       <Animated.View testID="turtle-body" style={[square(size), reaction]}>
         <InkRing size={size} />
-        <TurtlePicture size={size} flipperStyle={paddle} />
+        <PaddlingTurtle size={size} />
       </Animated.View>
     </GestureDetector>
   );

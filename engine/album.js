@@ -6,14 +6,14 @@ import { friendKnowing, perFriend } from './friends';
 import { MAX_PAGES } from './limits';
 import { packSegments, unpackSegments } from './packing';
 import { createTimer } from './timer';
-import { frameAround } from './viewport';
+import { inkBoxAround } from './viewport';
 
 export const FLASH_MS = 400;
 
-/** A page's picture: its Segment[], and their frame. */
+/** A page's picture: its Segment[], and their ink box. */
 export function pictureOf({ packedSegments, canvasW, canvasH }) {
   const segments = unpackSegments(packedSegments);
-  return { segments, frame: frameAround(segments, { width: canvasW, height: canvasH }) };
+  return { segments, inkBox: inkBoxAround(segments, { width: canvasW, height: canvasH }) };
 }
 
 export const shownIndexOf = ({ pages, shownPageId }) =>
@@ -25,13 +25,13 @@ export function createAlbum({ store, clock, newId, drawing, school, history }) {
   const flash = createTimer(clock);
   let flashEndsAt = -Infinity;
 
-  function pageFrom({ segments, frame, friends, turtle }) {
+  function pageFrom({ segments, inkBox, friends, turtle }) {
     return {
       id: newId(),
       createdAt: clock.date(),
       packedSegments: packSegments(segments),
-      canvasW: frame.width,
-      canvasH: frame.height,
+      canvasW: inkBox.width,
+      canvasH: inkBox.height,
       certificates: perFriend((id) => friends[id].program),
       finalTurtle: turtle,
     };

@@ -9,7 +9,7 @@ import { shake } from './cues';
 import { createTimer } from './timer';
 
 export const WIGGLE_MS = 600;
-export const UNDO_MS = 2000;
+export const DELETE_DELAY_MS = 2000;
 export const SWEEP_MS = 500;
 
 // A page tap this soon after the chip has gone, or after another such tap, was meant for the chip.
@@ -37,9 +37,9 @@ export function createDeletion({ store, clock, album }) {
   }
 
   function countOnceRakeIsFree() {
-    if (current()?.phase !== 'waiting' || store.getState().held.rake) return;
+    if (current()?.phase !== 'waiting' || store.getState().touched.rake) return;
     enter('counting');
-    timer.set(UNDO_MS, sweep);
+    timer.set(DELETE_DELAY_MS, sweep);
   }
 
   function showChip() {
@@ -56,7 +56,7 @@ export function createDeletion({ store, clock, album }) {
     timer.set(SWEEP_MS, clear);
   }
 
-  store.subscribe(({ held }) => held.rake, countOnceRakeIsFree);
+  store.subscribe(({ touched }) => touched.rake, countOnceRakeIsFree);
 
   return {
     /** A hold begun while one page was going must not take the next one with it. */

@@ -7,7 +7,7 @@ import { jobFor } from './jobs';
 import { isOutOfInk } from './runner';
 import { createTimer } from './timer';
 import { HOME } from './turtle';
-import { USUAL_FRAME } from './viewport';
+import { USUAL_INK_BOX } from './viewport';
 
 export const RAKE_MS = 500;
 
@@ -27,7 +27,7 @@ export function createDrawing({ store, clock, newId, runner, school, history }) 
     return { ...shake(friend), ...beckon(...emptied) };
   }
 
-  function obey(action) {
+  function runCommand(action) {
     const { turtle, friends } = store.getState();
     const command = { id: newId(), ...action, repeat: turtle.diceCount };
     const job = jobFor(command, friends);
@@ -44,12 +44,12 @@ export function createDrawing({ store, clock, newId, runner, school, history }) 
   }
 
   /** Puts a picture on the canvas, in place of the one there and of any run. */
-  function replacePicture({ segments, frame, turtle, raked = null }) {
+  function replacePicture({ segments, inkBox, turtle, raked = null }) {
     runner.stop({
       pictureId: ++pictureCount,
       segments,
       segmentCount: segments.length,
-      frame,
+      inkBox,
       turtle: { ...turtle, diceCount: 1 },
       raked,
     });
@@ -63,25 +63,30 @@ export function createDrawing({ store, clock, newId, runner, school, history }) 
     steer(kind) {
       // A replay does its commands one after another, so a lesson must be drawn that way too.
       if (isInSchool()) runner.finish();
-      return isOutOfInk(store.getState(), kind) ? shake('rake') : obey({ kind });
+      return isOutOfInk(store.getState(), kind) ? shake('rake') : runCommand({ kind });
     },
 
     call(friend) {
       const { state } = store.getState().friends[friend];
-      if (state === 'trained') return obey({ kind: 'call', friend });
+      if (state === 'trained') return runCommand({ kind: 'call', friend });
       if (state === 'inSchool') return { [friend]: SHAKE_AND_HINT };
       return isInSchool() ? shake(friend) : hint(friend);
     },
 
     rake() {
-      const { pictureId, segments, segmentCount, frame, turtle } = store.getState();
+      const { pictureId, segments, segmentCount, inkBox, turtle } = store.getState();
       let { raked } = store.getState();
       if (segmentCount > 0) {
-        raked = { pictureId, segments, segmentCount, frame };
+        raked = { pictureId, segments, segmentCount, inkBox };
         raking.set(RAKE_MS, () => store.setState({ raked: null }));
       }
       history.record({ kind: 'rake', button: 'rake' }, () =>
-        replacePicture({ segments: [], frame: USUAL_FRAME, turtle: { ...turtle, ...HOME }, raked }),
+        replacePicture({
+          segments: [],
+          inkBox: USUAL_INK_BOX,
+          turtle: { ...turtle, ...HOME },
+          raked,
+        }),
       );
     },
   };

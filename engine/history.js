@@ -16,8 +16,8 @@ export function lastActOf({ history, friends }) {
   return { kind: command ? 'press' : 'school', button: command ? buttonOf(command) : pupil.id };
 }
 
-function workOf({ pictureId, segments, segmentCount, frame, turtle, friends }) {
-  return { pictureId, segments, segmentCount, frame, turtle, friends };
+function workOf({ pictureId, segments, segmentCount, inkBox, turtle, friends }) {
+  return { pictureId, segments, segmentCount, inkBox, turtle, friends };
 }
 
 function isSameInk(a, b) {

@@ -58,15 +58,15 @@ export function createPageTouches({ store, clock, paging, onShortTouch, onTap })
   }
 
   store.subscribe(
-    ({ holding }) => holding.rake,
-    (holding) => holding && ruleOutTaps(),
+    ({ pendingHolds }) => pendingHolds.rake,
+    (hold) => hold && ruleOutTaps(),
   );
 
   return {
     down({ id, x, y, at, isOnPage }) {
-      const { turning, holding } = store.getState();
+      const { turning, pendingHolds } = store.getState();
       const isAlone = [...fingers.values()].every((other) => isResting(other, at));
-      const mayTap = isOnPage && isAlone && !turning && !holding.rake;
+      const mayTap = isOnPage && isAlone && !turning && !pendingHolds.rake;
       ruleOutTaps();
       fingers.set(id, { x, y, downAt: at, mayTap, mayDrag: true });
     },

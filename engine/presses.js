@@ -19,12 +19,12 @@ export function createPresses({ store, clock, ruleFor, answer }) {
   const bursts = createBursts();
 
   function publish() {
-    const [held, holding] = [{}, {}];
+    const [touched, pendingHolds] = [{}, {}];
     for (const { button, hold, isAnswered } of fingers) {
-      held[button] = true;
-      if (hold && !isAnswered) holding[button] ??= hold;
+      touched[button] = true;
+      if (hold && !isAnswered) pendingHolds[button] ??= hold;
     }
-    store.setState({ held, holding });
+    store.setState({ touched, pendingHolds });
   }
 
   function dismiss(finger) {

@@ -7,7 +7,7 @@ import { MAX_SEGMENTS } from './limits';
 import { pacedSignals, spotlightOn } from './spotlight';
 import { createTimer } from './timer';
 import { perform } from './turtle';
-import { frameWith, viewportOf } from './viewport';
+import { inkBoxWith, viewportOf } from './viewport';
 
 export const TICK_MS = 60;
 
@@ -33,27 +33,27 @@ export function createRunner({ store, clock }) {
   function advance(count) {
     const state = store.getState();
     const { segments, cues } = state;
-    const viewport = viewportOf(state.canvasSize, state.frame);
-    let { turtle, frame, stroke } = state;
+    const viewport = viewportOf(state.canvasSize, state.inkBox);
+    let { turtle, inkBox, stroke } = state;
     let kind;
 
     for (let done = 0; done < count; done++) {
       kind = nextPrimitive();
       if (kind === null || isOutOfInk(state, kind)) {
         const outOfInk = kind && { cues: withCues(cues, shake('rake')) };
-        return end({ turtle, frame, segmentCount: segments.length, ...outOfInk });
+        return end({ turtle, inkBox, segmentCount: segments.length, ...outOfInk });
       }
       const move = perform(turtle, kind);
       turtle = move.turtle;
       if (move.segment) {
         stroke = move.segment;
         segments.push(stroke);
-        frame = frameWith(frame, stroke, viewport);
+        inkBox = inkBoxWith(inkBox, stroke, viewport);
       }
     }
     store.setState({
       turtle,
-      frame,
+      inkBox,
       segmentCount: segments.length,
       stroke,
       busy: true,

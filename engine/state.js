@@ -6,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import { UNTRAINED_FRIENDS } from './friends';
 import { spotlightOn } from './spotlight';
 import { FRESH_TURTLE } from './turtle';
-import { USUAL_FRAME } from './viewport';
+import { USUAL_INK_BOX } from './viewport';
 
 const freshState = (canvasSize) => ({
   canvasSize, // in points
@@ -15,9 +15,9 @@ const freshState = (canvasSize) => ({
   pictureId: 0, // changes when the whole picture is replaced
   segments: [], // changed in place, so a step costs the same on any picture: watch `segmentCount`
   segmentCount: 0,
-  frame: USUAL_FRAME,
+  inkBox: USUAL_INK_BOX,
   stroke: null, // the newest segment, until the run draws another, pauses or ends
-  raked: null, // a picture's id, segments, count and frame, while Rake sweeps it away
+  raked: null, // a picture's id, segments, count and inkBox, while Rake sweeps it away
 
   busy: false,
   spotlight: spotlightOn([], FRESH_TURTLE),
@@ -38,8 +38,8 @@ const freshState = (canvasSize) => ({
 
   view: 'drawing', // or 'album' or 'reference'
   foreground: true,
-  held: {}, // the buttons that have a finger on them
-  holding: {}, // those whose hold is on its way, each as { from, ms }
+  touched: {}, // the buttons that have a finger on them
+  pendingHolds: {}, // those whose hold is on its way, each as { from, ms }
   cues: {},
   pressCount: 0,
 

@@ -1,10 +1,10 @@
 // How much of the turtle's world is in view. One rule serves the canvas and the album's pages:
-// show the frame, centre on centre, as large as it fits. The frame is the smallest box round the
-// centre that holds all the ink which was in view when it was drawn, and is never under 480 units.
+// show the ink box, centre on centre, as large as it fits. That is the smallest box round the centre
+// that holds all the ink which was in view when it was drawn, and is never under 480 units.
 
 import { stride } from './turtle';
 
-export const USUAL_FRAME = { width: 480, height: 480 };
+export const USUAL_INK_BOX = { width: 480, height: 480 };
 
 // Room for a line's own width, in units.
 const INK_MARGIN = 6;
@@ -13,9 +13,9 @@ const TURTLE_UNITS = 46;
 const SMALLEST_TURTLE_PT = 34;
 const TURTLE_SHARES = { big: 1, small: 0.62 };
 
-/** Fits a frame (in units) into a size (in points): the points to a unit, and the units in view. */
-export function viewportOf(size, frame) {
-  const scale = Math.min(size.width / frame.width, size.height / frame.height);
+/** Fits an ink box (in units) into a size (in points): the points to a unit, and the units in view. */
+export function viewportOf(size, inkBox) {
+  const scale = Math.min(size.width / inkBox.width, size.height / inkBox.height);
   return { scale, width: size.width / scale, height: size.height / scale };
 }
 
@@ -40,42 +40,42 @@ function isWithin(a, b, extent) {
   return a >= -reach && a <= reach && b >= -reach && b <= reach;
 }
 
-function grownFrame(frame, { x1, y1, x2, y2 }, view) {
+function grownInkBox(inkBox, { x1, y1, x2, y2 }, view) {
   const [alongX, alongY] = [crossings(x1, x2, view.width), crossings(y1, y2, view.height)];
   const [enters, leaves] = [Math.max(alongX[0], alongY[0]), Math.min(alongX[1], alongY[1])];
-  if (enters > leaves) return frame;
+  if (enters > leaves) return inkBox;
 
   function grown(side, from, to) {
     const needed = extentFor(from + enters * (to - from), from + leaves * (to - from));
-    return Math.max(frame[side], Math.floor(Math.min(needed, view[side])));
+    return Math.max(inkBox[side], Math.floor(Math.min(needed, view[side])));
   }
   const [width, height] = [grown('width', x1, x2), grown('height', y1, y2)];
-  return width === frame.width && height === frame.height ? frame : { width, height };
+  return width === inkBox.width && height === inkBox.height ? inkBox : { width, height };
 }
 
 /**
- * The frame, grown to hold the part of a segment that is in `view`. It never outgrows that view,
+ * The ink box, grown to hold the part of a segment that is in `view`. It never outgrows that view,
  * so drawing changes no scale, and it is in whole units, so rounding errors cannot add up.
  */
-export function frameWith(frame, segment, view) {
+export function inkBoxWith(inkBox, segment, view) {
   const { x1, y1, x2, y2 } = segment;
-  const isHeld = isWithin(x1, x2, frame.width) && isWithin(y1, y2, frame.height);
-  return isHeld || isOutside(segment, view) ? frame : grownFrame(frame, segment, view);
+  const isHeld = isWithin(x1, x2, inkBox.width) && isWithin(y1, y2, inkBox.height);
+  return isHeld || isOutside(segment, view) ? inkBox : grownInkBox(inkBox, segment, view);
 }
 
-/** The frame of a picture, given the units that were in view of it. */
-export const frameAround = (segments, view) =>
-  segments.reduce((frame, segment) => frameWith(frame, segment, view), USUAL_FRAME);
+/** The ink box of a picture, given the units that were in view of it. */
+export const inkBoxAround = (segments, view) =>
+  segments.reduce((inkBox, segment) => inkBoxWith(inkBox, segment, view), USUAL_INK_BOX);
 
 /** The turtle's width in points. It keeps that when the view zooms out, so it is easy to find. */
 export function turtleSizeOn(canvasSize, stepSize) {
-  const { scale } = viewportOf(canvasSize, USUAL_FRAME);
+  const { scale } = viewportOf(canvasSize, USUAL_INK_BOX);
   return Math.max(TURTLE_UNITS * scale, SMALLEST_TURTLE_PT) * TURTLE_SHARES[stepSize];
 }
 
 /** Where the middle of the turtle's body is, in points from the canvas's centre, and its size. */
-export function turtleBodyOf({ turtle, canvasSize, frame }) {
-  const { scale } = viewportOf(canvasSize, frame);
+export function turtleBodyOf({ turtle, canvasSize, inkBox }) {
+  const { scale } = viewportOf(canvasSize, inkBox);
   const size = turtleSizeOn(canvasSize, turtle.stepSize);
   const { dx, dy } = stride(turtle);
   const toMiddle = size / 2 / Math.hypot(dx, dy);

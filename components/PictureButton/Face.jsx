@@ -21,7 +21,7 @@ const MOVES = {
 // A plain view with ready-made styles, since it renders on every press.
 function Pressed({ button, children }) {
   const { reducedMotion } = useLook();
-  const isPressed = useToyState(({ held }) => Boolean(held[button]));
+  const isPressed = useToyState(({ touched }) => Boolean(touched[button]));
   const pressed = reducedMotion ? styles.faded : styles.sunk;
   return (
     <View

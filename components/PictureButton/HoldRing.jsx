@@ -17,7 +17,7 @@ function Filling({ hold, ...ring }) {
 }
 
 export function HoldRing({ button, size, color }) {
-  const hold = useToyState(({ holding }) => holding[button]);
+  const hold = useToyState(({ pendingHolds }) => pendingHolds[button]);
   const hint = useCue(button, ...HINTS);
   const ring = { size, color };
   return (

@@ -12,8 +12,8 @@ import { useToyState } from '../../context/ToyContext';
 import { shownIndexOf } from '../../engine/album';
 import { KeepChip } from './components/KeepChip';
 import { PageDots } from './components/PageDots';
-import { Pager } from './components/Pager';
-import { Pages } from './components/Pages';
+import { TouchSurface } from './components/TouchSurface';
+import { PageCarousel } from './components/PageCarousel';
 import { SweptPage } from './components/SweptPage';
 
 // In a browser, a double tap or a resting palm must not zoom or pan the page.
@@ -51,8 +51,8 @@ function Album() {
       aria-label={hasPages ? `Picture ${index + 1} of ${count}` : 'Album'}
       style={[styles.shelf, canvas, opening]}
     >
-      {hasPages && <Pages />}
-      {hasPages && <Pager number={index + 1} />}
+      {hasPages && <PageCarousel />}
+      {hasPages && <TouchSurface number={index + 1} />}
       {hasPages && <PageDots count={count} index={index} />}
       {isRead && count === 0 && <EmptyBook />}
       <SweptPage />

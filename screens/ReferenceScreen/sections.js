@@ -1,6 +1,6 @@
 // The words of the adults' reference. Each entry stands beside the picture that it names.
 
-import { UNDO_MS } from '../../engine/deletion';
+import { DELETE_DELAY_MS } from '../../engine/deletion';
 import { DICE_COUNTS } from '../../engine/dice';
 import { figureOf } from '../../engine/figure';
 import { friendKnowing, UNTRAINED_FRIENDS } from '../../engine/friends';
@@ -123,7 +123,7 @@ export const ALBUM = {
     {
       picture: 'rake',
       name: 'Deleting',
-      text: `In the album, hold Rake. The page wiggles and dims, and is swept away ${seconds(UNDO_MS)} later, counted from when you have let go. A quick tap on Rake instead leaves the album and clears the drawing.`,
+      text: `In the album, hold Rake. The page wiggles and dims, and is swept away ${seconds(DELETE_DELAY_MS)} later, counted from when you have let go. A quick tap on Rake instead leaves the album and clears the drawing.`,
     },
     {
       picture: 'undo',

@@ -162,7 +162,7 @@ test('a page saved on a wider paper shows all its ink, also when it is brought b
   expect(await share('ink', 'canvas')).toBeCloseTo(0.98, 2);
 });
 
-test('a page stored with a swollen frame shows at its proper size', async ({ child }) => {
+test('a page stored with a swollen ink box shows at its proper size', async ({ child }) => {
   await child.open(storedAlbum([{ ...pageOf('p', flower()), canvasW: 15221, canvasH: 6259 }]));
   await child.openAlbum();
   expect((await inkBoxIn(child, 'page')).width).toBeGreaterThan(240);

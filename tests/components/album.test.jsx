@@ -67,7 +67,7 @@ test('a full album mounts few pages, and a screen reader can turn them', async (
   const app = await renderApp(storedAlbum(pagesOf(200, () => 1)));
   app.hold('album');
   app.wait(100);
-  fireEvent(find('pager'), 'accessibilityAction', {
+  fireEvent(find('touch-surface'), 'accessibilityAction', {
     nativeEvent: { actionName: 'previous' },
   });
   app.wait(500);
@@ -138,7 +138,7 @@ test('the pages come to rest after a cancelled touch, and after a turn of the de
   app.drag(300);
   app.wait(100);
   expect(pageInView()).toBeUndefined();
-  touch('pager', 'cancel');
+  touch('touch-surface', 'cancel');
   deliver();
   app.wait(400);
   expect(pageInView()).toBe(3);
@@ -169,9 +169,9 @@ test('no page is restored by a second finger, a resting one, or a tap meant for 
   app.tapPage();
   lift();
   app.wait(400);
-  app.down('pager', { x: 400, y: 300 });
+  app.down('touch-surface', { x: 400, y: 300 });
   app.wait(2000);
-  app.up('pager', { x: 400, y: 300 });
+  app.up('touch-surface', { x: 400, y: 300 });
   app.hold('rake');
   app.wait(700);
   app.tapPage();
@@ -183,6 +183,6 @@ test('no page is restored by a second finger, a resting one, or a tap meant for 
 
 test('a tap beside the page restores nothing', async () => {
   const app = await browsing(1);
-  app.tap('pager');
+  app.tap('touch-surface');
   expect(find('album-view')).toBeTruthy();
 });

@@ -53,7 +53,7 @@ test('no worklet of the app captures a plain function', async () => {
 test('gestures are worklets, whose only plain function is the one that they send to JavaScript', async () => {
   const app = await renderApp(storedAlbum(pagesOf(1)));
   app.hold('album');
-  for (const name of ['step', 'turtle', 'pager']) {
+  for (const name of ['step', 'turtle', 'touch-surface']) {
     const { onTouchesDown, onTouchesUp, onFinalize } = getByGestureTestId(name).handlers;
     for (const worklet of [onTouchesDown, onTouchesUp, onFinalize]) {
       expect(plainFunctionsIn(worklet).filter((one) => one !== 'scheduleOnRN')).toEqual(['report']);

@@ -4,11 +4,11 @@ import { drawnBy, pageOf, pagesOf, scribble } from '../support/pictures';
 import { playground } from '../support/playground';
 import { SQUARE } from '../support/programs';
 
-const workOf = ({ state: { segments, segmentCount, turtle, frame, friends } }) => ({
+const workOf = ({ state: { segments, segmentCount, turtle, inkBox, friends } }) => ({
   segments: [...segments],
   segmentCount,
   turtle,
-  frame,
+  inkBox,
   friends,
 });
 const actsOn = (play) => play.state.history.map(({ button }) => button);

@@ -116,7 +116,7 @@ test('at any pace, taking everything back gives the state at which the history b
     fc.asyncProperty(moves, fc.infiniteStream(fc.nat(300)), async (all, pauses) => {
       const { play } = await launched();
       play.setCanvasSize({ width: 480, height: 960 });
-      const first = [worldOf(play), play.state.frame];
+      const first = [worldOf(play), play.state.inkBox];
       for (const move of all) {
         const { pupil, lessons } = worldOf(play);
         const wouldGraduate = move.hold && lessons[pupil];
@@ -124,7 +124,7 @@ test('at any pace, taking everything back gives the state at which the history b
         play.clock.advance(pauses.next().value);
       }
       while (lastActOf(play.state)) play.tap('undo');
-      expect([worldOf(play), play.state.frame]).toEqual(first);
+      expect([worldOf(play), play.state.inkBox]).toEqual(first);
     }),
   ));
 

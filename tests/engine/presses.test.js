@@ -98,8 +98,8 @@ test('a held key, which repeats, is one press', () => {
   const play = playground();
   play.down('step');
   play.down('step');
-  expect(play.state).toMatchObject({ segmentCount: 1, held: { step: true } });
-  expect(play.state.holding).toEqual({});
+  expect(play.state).toMatchObject({ segmentCount: 1, touched: { step: true } });
+  expect(play.state.pendingHolds).toEqual({});
 });
 
 describe('each finger is timed by itself', () => {
@@ -137,11 +137,11 @@ describe('each finger is timed by itself', () => {
     play.down('owl', { id: 0 });
     play.clock.advance(100);
     play.down('owl', { id: 1 });
-    expect(play.state.holding).toEqual({ owl: { from: 0, ms: 700 } });
+    expect(play.state.pendingHolds).toEqual({ owl: { from: 0, ms: 700 } });
     play.up('owl', { id: 0 });
-    expect(play.state.holding).toEqual({ owl: { from: 100, ms: 700 } });
+    expect(play.state.pendingHolds).toEqual({ owl: { from: 100, ms: 700 } });
     play.clock.advance(700);
-    expect([play.state.holding, play.state.held]).toEqual([{}, { owl: true }]);
+    expect([play.state.pendingHolds, play.state.touched]).toEqual([{}, { owl: true }]);
   });
 
   test('two fingers held on one friend are one hold', () => {

@@ -154,7 +154,7 @@ test('20,000 random presses, holds and resizes leave nothing stuck and storage v
     flashing: false,
     storageFailed: false,
   });
-  expect([play.state.held, play.clock.alarmCount()]).toEqual([{}, 0]);
+  expect([play.state.touched, play.clock.alarmCount()]).toEqual([{}, 0]);
   expect(faultsIn(JSON.parse(storage.values.get('friends')))).toEqual([]);
   const { state: reopened } = await launch(storage);
   expect(reopened.pages.length).toBeGreaterThan(20);

@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 import { pictureOf } from '../../engine/album';
 import { PRIMITIVES } from '../../engine/turtle';
 import {
-  frameAround,
+  inkBoxAround,
   isTurtleLost,
   turtleSizeOn,
-  USUAL_FRAME,
+  USUAL_INK_BOX,
   viewportOf,
 } from '../../engine/viewport';
 import { flower, pageOf } from '../support/pictures';
@@ -16,8 +16,8 @@ const SIDEWAYS = { width: 836, height: 290 };
 const UPRIGHT = { width: 382, height: 716 };
 const TABLET = { width: 900, height: 644 };
 
-const viewportIn = ({ state }) => viewportOf(state.canvasSize, state.frame);
-const usualScaleOn = (size) => viewportOf(size, USUAL_FRAME).scale;
+const viewportIn = ({ state }) => viewportOf(state.canvasSize, state.inkBox);
+const usualScaleOn = (size) => viewportOf(size, USUAL_INK_BOX).scale;
 
 function on(canvasSize, options) {
   const play = playground(options);
@@ -50,11 +50,11 @@ test.each([
   ['leaves at a slant', { x1: 390, y1: 250, x2: 410, y2: 290 }, { width: 800, height: 552 }],
   ['comes in at a slant', { x1: -410, y1: -290, x2: -390, y2: -250 }, { width: 800, height: 552 }],
   ['leaves by the top', { x1: 300, y1: -290, x2: 340, y2: -310 }, { width: 652, height: 600 }],
-  ['misses the corner', { x1: 395, y1: 330, x2: 430, y2: 295 }, USUAL_FRAME],
-  ['runs along outside', { x1: 0, y1: 310, x2: 40, y2: 310 }, USUAL_FRAME],
-  ['runs down outside', { x1: -410, y1: 0, x2: -410, y2: 40 }, USUAL_FRAME],
-])('of a line that %s, only the part in view counts', (_, segment, frame) => {
-  expect(frameAround([segment], { width: 800, height: 600 })).toEqual(frame);
+  ['misses the corner', { x1: 395, y1: 330, x2: 430, y2: 295 }, USUAL_INK_BOX],
+  ['runs along outside', { x1: 0, y1: 310, x2: 40, y2: 310 }, USUAL_INK_BOX],
+  ['runs down outside', { x1: -410, y1: 0, x2: -410, y2: 40 }, USUAL_INK_BOX],
+])('of a line that %s, only the part in view counts', (_, segment, inkBox) => {
+  expect(inkBoxAround([segment], { width: 800, height: 600 })).toEqual(inkBox);
 });
 
 test('a circle keeps its size through any number of turns, restores and saves', () => {
@@ -68,9 +68,9 @@ test('a circle keeps its size through any number of turns, restores and saves', 
   }
 });
 
-test('a page stored with a swollen frame shows at its proper size', () => {
+test('a page stored with a swollen ink box shows at its proper size', () => {
   const page = { ...pageOf('p', flower()), canvasW: 15221, canvasH: 6259 };
-  expect(pictureOf(page).frame).toEqual(USUAL_FRAME);
+  expect(pictureOf(page).inkBox).toEqual(USUAL_INK_BOX);
 });
 
 test('saves, turns and restores keep the ink in view, and never compound the scale', () => {
@@ -93,15 +93,15 @@ test('saves, turns and restores keep the ink in view, and never compound the sca
         const firstView = viewportIn(play);
         expect(firstView.scale).toBeCloseTo(usualScaleOn(first), 9);
         const seen = play.state.segments.filter((segment) => holds(firstView, segment, 0));
-        const { frame } = play.state;
+        const { inkBox } = play.state;
 
         for (const [turned, isRestored] of turns) {
           play.savePage();
           play.setCanvasSize(turned);
           if (isRestored) play.restorePage(play.pageIds.at(-1));
           expect(seen.filter((segment) => !holds(viewportIn(play), segment, 1))).toEqual([]);
-          expect(play.state.frame.width).toBeLessThanOrEqual(frame.width);
-          expect(play.state.frame.height).toBeLessThanOrEqual(frame.height);
+          expect(play.state.inkBox.width).toBeLessThanOrEqual(inkBox.width);
+          expect(play.state.inkBox.height).toBeLessThanOrEqual(inkBox.height);
         }
         play.setCanvasSize(first);
         expect(viewportIn(play).scale).toBeCloseTo(firstView.scale, 9);

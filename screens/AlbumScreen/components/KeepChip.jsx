@@ -6,7 +6,7 @@ import { UndoChip } from '../../../components/UndoChip';
 import { useLayout } from '../../../context/LayoutContext';
 import { gaps, useLook } from '../../../context/LookContext';
 import { useToyState } from '../../../context/ToyContext';
-import { isChipShown, UNDO_MS } from '../../../engine/deletion';
+import { isChipShown, DELETE_DELAY_MS } from '../../../engine/deletion';
 import { usePageBox } from '../hooks/usePageBox';
 
 export function KeepChip() {
@@ -24,7 +24,7 @@ export function KeepChip() {
       <Ring
         testID="undo-ring"
         fills={[1, 0]}
-        ms={deletion.phase === 'counting' ? UNDO_MS : 0}
+        ms={deletion.phase === 'counting' ? DELETE_DELAY_MS : 0}
         size={2 * size}
         color={colors.blueOnPaper}
       />

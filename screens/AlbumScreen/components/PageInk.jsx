@@ -2,7 +2,7 @@
 
 import { memo } from 'react';
 
-import { Paths, Sheet } from '../../../components/ink/Lines';
+import { Paths, Sheet } from '../../../components/ink/Sheet';
 import { planInk } from '../../../components/ink/planInk';
 import { pictureOf } from '../../../engine/album';
 import { viewportOf } from '../../../engine/viewport';
@@ -10,8 +10,8 @@ import { usePageBox } from '../hooks/usePageBox';
 
 export const PageInk = memo(function PageInk({ page }) {
   const size = usePageBox();
-  const { segments, frame } = pictureOf(page);
-  const viewport = viewportOf(size, frame);
+  const { segments, inkBox } = pictureOf(page);
+  const viewport = viewportOf(size, inkBox);
   return (
     <Sheet size={size} scale={viewport.scale}>
       <Paths paths={planInk(segments, viewport)} />

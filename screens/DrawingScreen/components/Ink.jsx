@@ -4,7 +4,7 @@
 
 import { memo, useMemo, useState } from 'react';
 
-import { Paths, Sheet } from '../../../components/ink/Lines';
+import { Paths, Sheet } from '../../../components/ink/Sheet';
 import { colorRunsOf, lineWidthAt, pathsOf } from '../../../components/ink/paths';
 import { PATH_BUDGET, planInk } from '../../../components/ink/planInk';
 import { useToyState } from '../../../context/ToyContext';
@@ -34,7 +34,7 @@ function boxAround(segments, size, scale) {
 }
 
 // The array changes in place, so these are also given their `newest` segment, for `memo` to compare.
-const stretchOf = (segments, from, to) => ({ segments, from, to, newest: segments[to - 1] });
+const rangeOf = (segments, from, to) => ({ segments, from, to, newest: segments[to - 1] });
 
 const Batch = memo(function Batch({ segments, from, to }) {
   return <Paths paths={pathsOf(colorRunsOf(segments.slice(from, to)))} />;
@@ -52,7 +52,7 @@ const Layer = memo(function Layer({ segments, from, to, size, viewport: { scale 
       {starts.map((start) => (
         <Batch
           key={start}
-          {...stretchOf(segments, start, Math.min(start + LAYER_SEGMENTS.tail, to))}
+          {...rangeOf(segments, start, Math.min(start + LAYER_SEGMENTS.tail, to))}
         />
       ))}
     </Sheet>
@@ -67,8 +67,8 @@ function usePlan({ segments, from, to, newest }, viewport, budget) {
 }
 
 const PlannedLayers = memo(function PlannedLayers({ segments, from, to, size, viewport }) {
-  const old = usePlan(stretchOf(segments, 0, from), viewport, PATH_BUDGET - SETTLED_PATHS);
-  const settled = usePlan(stretchOf(segments, from, to), viewport, PATH_BUDGET - old.length);
+  const old = usePlan(rangeOf(segments, 0, from), viewport, PATH_BUDGET - SETTLED_PATHS);
+  const settled = usePlan(rangeOf(segments, from, to), viewport, PATH_BUDGET - old.length);
   if (to === 0) return null;
   return (
     <Sheet size={size} scale={viewport.scale}>
@@ -78,9 +78,9 @@ const PlannedLayers = memo(function PlannedLayers({ segments, from, to, size, vi
   );
 });
 
-export function Ink({ segments, count, frame }) {
+export function Ink({ segments, count, inkBox }) {
   const size = useToyState((state) => state.canvasSize);
-  const viewport = useViewport(size, frame);
+  const viewport = useViewport(size, inkBox);
   const [earlier, setEarlier] = useState();
   const starts = inkLayers(count, earlier);
   if (starts !== earlier) setEarlier(starts);
@@ -88,9 +88,9 @@ export function Ink({ segments, count, frame }) {
   const paper = { size, viewport };
   return (
     <>
-      <PlannedLayers {...paper} {...stretchOf(segments, starts.settled, starts.recent)} />
-      <Layer {...paper} {...stretchOf(segments, starts.recent, starts.tail)} />
-      <Layer {...paper} {...stretchOf(segments, starts.tail, count)} />
+      <PlannedLayers {...paper} {...rangeOf(segments, starts.settled, starts.recent)} />
+      <Layer {...paper} {...rangeOf(segments, starts.recent, starts.tail)} />
+      <Layer {...paper} {...rangeOf(segments, starts.tail, count)} />
     </>
   );
 }

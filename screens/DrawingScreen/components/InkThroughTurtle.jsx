@@ -4,7 +4,7 @@
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { Paths, Sheet } from '../../../components/ink/Lines';
+import { Paths, Sheet } from '../../../components/ink/Sheet';
 import { colorRunsOf, lineWidthAt, pathDataOf, pathsOf } from '../../../components/ink/paths';
 import { common, disc, square } from '../../../components/shapes';
 import { useLook } from '../../../context/LookContext';

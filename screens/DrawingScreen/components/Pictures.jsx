@@ -12,14 +12,14 @@ import { useToyState } from '../../../context/ToyContext';
 import { RAKE_MS } from '../../../engine/drawing';
 import { Ink } from './Ink';
 
-function Lines({ raked }) {
+function PictureInk({ raked }) {
   const segments = useToyState((state) => (raked ?? state).segments);
-  const frame = useToyState((state) => (raked ?? state).frame);
+  const inkBox = useToyState((state) => (raked ?? state).inkBox);
   // The turtle draws the newest line itself, as it walks.
   const count = useToyState(
     ({ segmentCount, stroke }) => raked?.segmentCount ?? segmentCount - (stroke ? 1 : 0),
   );
-  return <Ink segments={segments} count={count} frame={frame} />;
+  return <Ink segments={segments} count={count} inkBox={inkBox} />;
 }
 
 function Picture({ raked }) {
@@ -31,7 +31,7 @@ function Picture({ raked }) {
       testID={raked ? 'raked-ink' : 'ink'}
       style={[common.overlay, raked && vanishInto(chip, { ms: RAKE_MS, reducedMotion })]}
     >
-      <Lines raked={raked} />
+      <PictureInk raked={raked} />
     </Animated.View>
   );
 }

@@ -5,7 +5,7 @@ import { viewportOf } from '../../../engine/viewport';
 
 export function useCanvas() {
   const size = useToyState((state) => state.canvasSize);
-  const scale = useToyState(({ canvasSize, frame }) => viewportOf(canvasSize, frame).scale);
+  const scale = useToyState(({ canvasSize, inkBox }) => viewportOf(canvasSize, inkBox).scale);
   return { size, scale };
 }
 

@@ -1,10 +1,10 @@
-// The viewport of a frame on a paper. It keeps its identity while the frame grows within it.
+// The viewport of an ink box on a paper. It keeps its identity while the ink box grows within it.
 
 import { useMemo } from 'react';
 
 import { viewportOf } from '../../../engine/viewport';
 
-export function useViewport(size, frame) {
-  const { scale, width, height } = viewportOf(size, frame);
+export function useViewport(size, inkBox) {
+  const { scale, width, height } = viewportOf(size, inkBox);
   return useMemo(() => ({ scale, width, height }), [scale, width, height]);
 }

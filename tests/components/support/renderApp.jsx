@@ -86,16 +86,16 @@ export async function renderApp(stored = {}) {
     tap: (...buttons) => buttons.forEach((button) => app.hold(button, 0)),
 
     tapPage() {
-      app.down('pager', PAGE_MIDDLE);
-      app.up('pager', PAGE_MIDDLE);
+      app.down('touch-surface', PAGE_MIDDLE);
+      app.up('touch-surface', PAGE_MIDDLE);
     },
 
     /** Drags the page by `dx` and stays down. Returns a function that lifts the finger. */
     drag(dx, id = 0) {
       const end = { ...PAGE_MIDDLE, x: PAGE_MIDDLE.x + dx, id };
-      app.down('pager', { ...PAGE_MIDDLE, id });
-      app.move('pager', end);
-      return () => app.up('pager', end);
+      app.down('touch-surface', { ...PAGE_MIDDLE, id });
+      app.move('touch-surface', end);
+      return () => app.up('touch-surface', end);
     },
 
     restore() {

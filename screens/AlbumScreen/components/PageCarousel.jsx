@@ -14,7 +14,7 @@ import { Page } from './Page';
 
 const idOf = (page) => page.id;
 
-function PageCarousel({ pages }) {
+function FreshCarousel({ pages }) {
   const { store } = useToy();
   const size = useToyState((state) => state.canvasSize);
   const [firstIndex] = useState(() => Math.round(positionOf(store.getState())));
@@ -37,14 +37,14 @@ function PageCarousel({ pages }) {
   );
 }
 
-export const Pages = memo(function Pages() {
+export const PageCarousel = memo(function PageCarousel() {
   const pages = useToyState((state) => state.turning?.pages ?? state.pages);
   const { width } = useToyState((state) => state.canvasSize);
   // The key starts the carousel afresh after a deletion or a turn of the device. Left to itself it
   // would show a frame at its old offset.
   return (
     <View aria-hidden style={common.overlay}>
-      <PageCarousel key={`${pages.length} ${width}`} pages={pages} />
+      <FreshCarousel key={`${pages.length} ${width}`} pages={pages} />
     </View>
   );
 });

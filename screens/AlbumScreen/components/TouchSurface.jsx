@@ -23,17 +23,17 @@ function usePageFingers() {
     }),
     [pageTouches, box],
   );
-  return useFingers('pager', listener);
+  return useFingers('touch-surface', listener);
 }
 
-export const Pager = memo(function Pager({ number }) {
+export const TouchSurface = memo(function TouchSurface({ number }) {
   const toy = useToy();
   const next = () => toy.turnPage(1);
   const previous = () => toy.turnPage(-1);
 
   return (
     <View
-      testID="pager"
+      testID="touch-surface"
       aria-label={`Bring back page ${number}`}
       {...assistiveProps({ activate: () => toy.tap('page'), next, previous })}
       onKeyDown={({ key }) => ({ ArrowRight: next, ArrowLeft: previous })[key]?.()}

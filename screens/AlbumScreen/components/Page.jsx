@@ -1,6 +1,6 @@
 // One page of the album. Being deleted, it wiggles, then sinks and dims, and comes back if spared.
 
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -29,9 +29,6 @@ export const Page = memo(function Page({ page, testID = 'page' }) {
   const box = usePageBox();
   const deletion = useToyState((state) => state.deletion?.page === page && state.deletion);
   const isGone = useToyState(({ pages }) => !pages.includes(page));
-  const isShown = useToyState(({ shownPageId }) => shownPageId === page.id);
-  // The page in view is drawn first, and its neighbours after it.
-  const isInked = useDeferredValue(true, isShown || isGone);
 
   const isWiggling = deletion?.phase === 'wiggling';
   const isDimmed = isGone || isChipShown(deletion);
@@ -41,7 +38,7 @@ export const Page = memo(function Page({ page, testID = 'page' }) {
       testID={testID}
       style={[common.absolute, box, sunk, SINKING, isWiggling && !reducedMotion && WIGGLING]}
     >
-      <PagePicture page={page} isInked={isInked} />
+      <PagePicture page={page} />
       <Animated.View
         testID="page-shade"
         style={[common.overlay, styles.shade, { opacity: isDimmed ? DIMMED : 0 }, DIMMING]}

@@ -10,13 +10,13 @@ import { gaps, radii, useLookStyles } from '../../../context/LookContext';
 import { FRIEND_IDS } from '../../../engine/friends';
 import { PageInk } from './PageInk';
 
-export const PagePicture = memo(function PagePicture({ page, isInked }) {
+export const PagePicture = memo(function PagePicture({ page }) {
   const styles = useLookStyles(stylesFor);
   const { size } = useLayout();
   const trained = FRIEND_IDS.filter((id) => page.certificates[id].length > 0);
   return (
     <View testID="page-picture" style={[common.overlay, styles.paper]}>
-      {isInked && <PageInk page={page} />}
+      <PageInk page={page} />
       <View style={styles.friends}>
         {trained.map((id) => (
           <Emoji key={id} name={id} size={Math.max(27, size * 0.48)} />

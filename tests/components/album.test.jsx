@@ -148,6 +148,23 @@ test('the pages come to rest after a cancelled touch, and after a turn of the de
   expect(pageInView()).toBe(2);
 });
 
+test.each([1, -1])(
+  'a page that is let go slides on the way that it was dragged: %i',
+  async (way) => {
+    const app = await browsing(3);
+    app.drag(300)();
+    app.wait(400);
+    const offset = () =>
+      way * getAnimatedStyle(find('__CAROUSEL_ITEM_1__')).transform[0].translateX;
+    const lift = app.drag(way * 200);
+    app.wait(100);
+    expect(offset()).toBeCloseTo(200);
+    lift();
+    app.wait(100);
+    expect([offset() > 200, offset() < styleOf('canvas').width]).toEqual([true, true]);
+  },
+);
+
 test('a page wiggles, dims, and stays dim if its chip runs out during a drag', async () => {
   const app = await browsing(2);
   app.drag(300)();
@@ -181,8 +198,14 @@ test('no page is restored by a second finger, a resting one, or a tap meant for 
   expect([labelOn('album-view'), app.lines()]).toEqual(['Picture 2 of 3', []]);
 });
 
-test('a tap beside the page restores nothing', async () => {
+test.each([
+  ['on the page', { x: 100, y: 40 }, false],
+  ['on its right edge', { x: 600, y: 100 }, false],
+  ['beside it', { x: 10, y: 100 }, true],
+  ['on the dots', { x: 100, y: 600 }, true],
+])('after a tap %s at %j, the album is still open: %s', async (_, point, isOpen) => {
   const app = await browsing(1);
-  app.tap('touch-surface');
-  expect(find('album-view')).toBeTruthy();
+  app.down('touch-surface', point);
+  app.up('touch-surface', point);
+  expect(Boolean(find('album-view'))).toBe(isOpen);
 });

@@ -111,6 +111,26 @@ test('a lost turtle is pointed to, and Center fetches it', async () => {
   expect(transformOf('turtle').translateY).toBe(0);
 });
 
+test('a touch that the system takes away is neither a tap nor a hold', async () => {
+  const app = await renderApp(storedFriends({ monkey: 'step' }));
+  app.down('monkey');
+  touch('monkey', 'cancel');
+  deliver();
+  app.wait(1000);
+  expect([labelOn('monkey'), app.lines()]).toEqual(['Monkey, trained', []]);
+});
+
+test('a chip that vanished under a second finger works when it is back', async () => {
+  const app = await renderApp();
+  app.press('step');
+  app.down('undo');
+  app.down('undo', { id: 1 });
+  app.up('undo', { id: 1 });
+  app.wait(3000);
+  app.press('step, undo');
+  expect(app.lines()).toEqual([]);
+});
+
 test('a screen reader can tap and hold', async () => {
   const app = await renderApp();
   const perform = (button, actionName) =>
@@ -202,11 +222,11 @@ test('the layout follows the safe area’s frame', async () => {
   expect(styleOf('canvas').width).toBe(492);
 });
 
-test('the run pauses in the background', async () => {
+test.each(['background', 'inactive'])('the run pauses while the app is %s', async (state) => {
   const app = await renderApp();
   const [, onChange] = AppState.addEventListener.mock.calls.at(-1);
   app.tap('dice', 'dice', 'step');
-  act(() => onChange('background'));
+  act(() => onChange(state));
   app.wait(600);
   expect(app.lines()).toHaveLength(1);
   act(() => onChange('active'));

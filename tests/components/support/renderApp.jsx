@@ -15,6 +15,7 @@ import { windowMetrics } from './safeArea';
 
 const TOUCHES = { down: 1, move: 2, up: 3, cancel: 4 };
 const FRAME_MS = 100;
+const VIEW_CORNER = { x: 108, y: 13 };
 const PAGE_MIDDLE = { x: 450, y: 300 };
 
 export const find = (testID) => screen.queryByTestId(testID, { includeHiddenElements: true });
@@ -28,7 +29,7 @@ function emit(button, event) {
 
 /** A touch as the UI thread hears it. JavaScript hears of it when `deliver` is next called. */
 export function touch(target, phase, { id = 0, x = 0, y = 0 } = {}) {
-  const changedTouches = [{ id, x, y, absoluteX: x, absoluteY: y }];
+  const changedTouches = [{ id, x, y, absoluteX: x + VIEW_CORNER.x, absoluteY: y + VIEW_CORNER.y }];
   emit(target, { eventType: TOUCHES[phase], changedTouches });
 }
 

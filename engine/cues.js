@@ -1,8 +1,8 @@
 // Wordless answers. A rule returns them as { button: cue }, and the screen plays each on its button.
 
 export const SHAKE = 'shake'; // "No."
-export const HINT = 'hint'; // "Try pendingHolds me."
-export const SHAKE_AND_HINT = 'shakeAndHint'; // "No, but try pendingHolds me."
+export const HINT = 'hint'; // "Try holding me."
+export const SHAKE_AND_HINT = 'shakeAndHint'; // "No, but try holding me."
 export const BECKON = 'beckon'; // "I am the reason."
 export const PULSE = 'pulse'; // "This is being done."
 export const HOP = 'hop'; // "I have learned it!"

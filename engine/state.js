@@ -17,7 +17,7 @@ const freshState = (canvasSize) => ({
   segmentCount: 0,
   inkBox: USUAL_INK_BOX,
   stroke: null, // the newest segment, until the run draws another, pauses or ends
-  raked: null, // a picture's id, segments, count and inkBox, while Rake sweeps it away
+  raked: null, // a picture's id, segments, count and ink box, while Rake sweeps it away
 
   busy: false,
   spotlight: spotlightOn([], FRESH_TURTLE),

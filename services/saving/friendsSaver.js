@@ -10,7 +10,7 @@ export function createFriendsSaver({ toy, storage }) {
   const current = () => toy.store.getState().friends;
   const load = () => storage.load(FRIENDS_KEY);
 
-  let storedText = null; // what storage touched when last read or written
+  let storedText = null; // what storage held when last read or written
   let stored = UNTRAINED_FRIENDS; // the same, as records
   let saved = UNTRAINED_FRIENDS; // the toy's records for those, which differ for a second pupil
   const changedHere = new Set();

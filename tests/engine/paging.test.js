@@ -232,15 +232,9 @@ describe('a page tap', () => {
     ['a slide down the page', around((play) => play.onPage('move', { id: 1, y: 271 }))],
     ['two fingers', around((play) => play.slide(0))],
     ['a finger that was down while another swiped', around((play) => play.slide(-200, 300))],
-    [
-      'a finger that was down while another touched Rake',
-      around((play) => play.touch('rake', 400)),
-    ],
-    ['a finger that lifts while Rake is being touched', around((play) => play.down('rake'))],
-    [
-      'a finger that lands while Rake is being touched',
-      (play) => (play.down('rake'), play.slide(0)),
-    ],
+    ['a finger that was down while another held Rake', around((play) => play.touch('rake', 400))],
+    ['a finger that lifts while Rake is being held', around((play) => play.down('rake'))],
+    ['a finger that lands while Rake is being held', (play) => (play.down('rake'), play.slide(0))],
     ['a touch during the slide', (play) => (play.slide(-200), play.slide(0, 300))],
     [
       'a touch beside the page',

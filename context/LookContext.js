@@ -32,7 +32,6 @@ export const CONSTANT_COLORS = {
   rightTurnWash: '#D9D2FF',
   amber: '#FBBF24',
   amberEdge: '#8A5A00',
-  red: '#E23535',
   shadow: 'rgba(0, 0, 0, 0.3)',
 };
 
@@ -49,6 +48,7 @@ export const PALETTES = {
     paper: '#FFFEFA',
     shelf: '#55555D',
     blue: '#2F74E8',
+    red: '#DC2F2F',
   },
   dark: {
     ...CONSTANT_COLORS,
@@ -62,6 +62,7 @@ export const PALETTES = {
     paper: '#F7F5EE',
     shelf: '#2C2C31',
     blue: '#60A5FA',
+    red: '#E23535',
   },
 };
 

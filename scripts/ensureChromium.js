@@ -12,7 +12,9 @@ const isDebian = () =>
 if (!findChromium()) {
   if (isDebian()) {
     const aptGet = `${process.getuid() === 0 ? '' : 'sudo '}apt-get`;
-    run(`${aptGet} update && ${aptGet} install --yes --no-install-recommends chromium`);
+    run(
+      `${aptGet} update && ${aptGet} install --yes --no-install-recommends chromium-headless-shell`,
+    );
   } else {
     run('npx playwright install chromium');
   }

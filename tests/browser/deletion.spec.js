@@ -37,6 +37,17 @@ test('a page wiggles, dims, and is swept into Rake from over its successor', asy
   expect(Math.hypot(swept.x - rake.x, swept.y - rake.y)).toBeLessThan(5);
 });
 
+test('the chip’s ring runs down only once the finger is off Rake', async ({ child }) => {
+  const spent = () =>
+    child.see('undo-ring').evaluate((ring) => parseFloat(getComputedStyle(ring).strokeDashoffset));
+  await child.down('rake');
+  await child.wait(2500);
+  expect(await spent()).toBe(0);
+  await child.up();
+  await child.wait(1000);
+  expect(await spent()).toBeCloseTo(Math.PI * 45, -1);
+});
+
 test('after a nudge during the slide, each hold deletes the page in view', async ({ child }) => {
   await child.swipe('previous', 100);
   await child.down('canvas');

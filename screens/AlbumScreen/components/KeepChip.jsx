@@ -20,14 +20,15 @@ export function KeepChip() {
       label="Keep the picture"
       size={2 * size}
       corner={{ left: page.left + gaps.xs, top: page.top + gaps.xs }}
-    >
-      <Ring
-        testID="undo-ring"
-        fills={[1, 0]}
-        ms={deletion.phase === 'counting' ? DELETE_DELAY_MS : 0}
-        size={2 * size}
-        color={colors.blueOnPaper}
-      />
-    </UndoChip>
+      ring={
+        <Ring
+          testID="undo-ring"
+          fills={[1, 0]}
+          ms={deletion.phase === 'counting' ? DELETE_DELAY_MS : 0}
+          size={2 * size}
+          color={colors.blueOnPaper}
+        />
+      }
+    />
   );
 }

@@ -22,7 +22,8 @@ const shaking = repeatable(
   transforms('translateX', '0%', '13%', '-13%', '13%', '-13%', '13%', '-13%', '0%'),
   480,
 );
-const showingSign = repeatable(fades(0, 1, 1, 1, 1, 0), 900);
+// It is gone before a hint that comes with it is at its fullest.
+const showingSign = repeatable(fades(0, 1, 1, 1, 1, 1, 1, 0), 650);
 
 // In a browser the gesture hears these keys as a finger, so they must not click as well.
 function keepKeyFromClicking(event) {

@@ -2,7 +2,7 @@
 
 import { linesOf } from '../support/pictures';
 import { SQUARE, storedFriends } from '../support/programs';
-import { expect, namesIn, test } from './support';
+import { boxesOf, contains, expect, namesIn, test } from './support';
 
 const idsOf = (animations) => animations.map(({ id }) => id);
 const dotsIn = async (locator) => (await locator.getAttribute('d')).match(/z/g).length;
@@ -151,6 +151,17 @@ test('on a phone, the badges of ten lessons that a child would teach all differ'
     for (const figure of await child.see('figure').all()) badges.add(await figure.innerHTML());
   }
   expect(badges.size).toBe(10);
+});
+
+test('a badge’s lines have the colours of those on the paper, and no sheet crops a line', async ({
+  child,
+}) => {
+  await child.open(storedFriends({ owl: '3 step, color, 4 right, 5 step' }));
+  await child.press('owl');
+  const colorsIn = async (testID) => (await child.pathsIn(testID)).map(({ stroke }) => stroke);
+  expect(await colorsIn('figure')).toEqual(await colorsIn('ink'));
+  const [sheet, ...paths] = await boxesOf(child.see('ink').locator('svg, path'));
+  expect(paths.map((path) => contains(sheet, path))).toEqual([true, true]);
 });
 
 test('small steps shrink the turtle, and a small square shows through it', async ({ child }) => {

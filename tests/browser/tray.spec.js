@@ -98,6 +98,7 @@ test('a long lesson keeps its newest or its working command in view, and signs t
   expect([(await names())[0], await signs()]).toEqual(['Center', [0, 1]]);
   await child.tap('owl');
   await child.wait(4500);
+  await expectTilesInTray(child, (await names()).length);
   expect([await namesIn(child.see('replay').locator('[aria-current]')), await signs()]).toEqual([
     ['Color, 36 times'],
     [1, 1],

@@ -45,7 +45,9 @@ test('the line grows from the turtle over a tick, and then joins the ink', async
   app.tap('step');
   expect(styleOf('stroke-growth').animationName.cssText).not.toBe(firstGrowth.cssText);
   app.wait(120);
-  app.press('right, step');
+  app.tap('right', 'step');
+  expect(parseFloat(transformOf('stroke').rotate)).toBeCloseTo(-Math.PI / 3);
+  app.finish();
   expect(app.lines().map(headingOf)).toEqual([0, 0, 30]);
 });
 
@@ -104,7 +106,7 @@ test('Size changes the strokes in the middle of a run', async () => {
 test('a lost turtle is pointed to, and Center fetches it', async () => {
   const app = await renderApp();
   app.press('12 step');
-  expect(find('turtle-pointer')).toBeTruthy();
+  expect(transformOf('turtle-pointer').translateY).toBeLessThan(-250);
   app.press('center');
   app.wait(100);
   expect([find('turtle-pointer'), app.lines().length]).toEqual([null, 12]);

@@ -2,6 +2,7 @@
 
 import Svg, { Path } from 'react-native-svg';
 
+import { PATH_BUDGET } from '../../components/ink/planInk';
 import { LAYER_SEGMENTS } from '../../screens/DrawingScreen/components/inkLayers';
 import { drawnBy, pageOf, scribble, storedAlbum } from '../support/pictures';
 import { storedFriends } from '../support/programs';
@@ -65,6 +66,16 @@ test('the ink settles in one go, with no line lost or doubled, on at most three 
   expect(app.lines()).toHaveLength(picture.length + 60);
   expect(app.lines().slice(0, picture.length)).toEqual(picture);
   expect(find('ink').findAllByType(Svg)).toHaveLength(3);
+});
+
+test('the old and the settled lines of a crowded picture share one budget of paths', async () => {
+  const lessons = { monkey: 'step, color, right', owl: '30 monkey', mouse: '12 owl' };
+  const app = await renderApp(
+    storedAlbum([pageOf('p', scribble(6000, { colorEvery: 1 }), { lessons })]),
+  );
+  app.restore();
+  app.tap('mouse', 'left', 'undo');
+  expect(find('ink').findAllByType(Path).length).toBeLessThanOrEqual(PATH_BUDGET);
 });
 
 test('a line that is taken back and drawn another way is not shown as it was', async () => {

@@ -25,3 +25,12 @@ test('any figure and its arrow lie within the square', () => {
     }),
   );
 });
+
+test.each([
+  ['step', [0, -1]],
+  ['step, 3 right', [1, 0]],
+  ['step, 4 left', [-1, 1]],
+])('the arrow of %s points the way that the turtle faces', (owl, way) => {
+  const [tip, , tail] = figureLayout(figureFor(owl)).arrow;
+  expect(tip.map((at, axis) => Math.sign(Math.round(at) - Math.round(tail[axis])))).toEqual(way);
+});

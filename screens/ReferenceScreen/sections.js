@@ -82,7 +82,7 @@ export const PROGRAMMING = {
       state: 'trained',
       figure: SQUARE,
       name: 'Replay',
-      text: 'A friend’s certificate shows what it draws. Tap it to replay, and its lesson appears along the bottom. It starts from wherever the turtle is, in the present color and size, so one lesson makes many pictures. Tapped during a run, it waits its turn.',
+      text: 'A friend’s certificate shows what it draws, with an arrow where it leaves the turtle. Tap the friend to replay. Its lesson shows in the tray beside the paper, with the press at work marked, and stays there. Three dots mean there is more. It starts from wherever the turtle is, in the present color and size, so one lesson makes many pictures. Tapped during a run, it waits its turn.',
     },
     {
       picture: 'elephant',
@@ -93,7 +93,7 @@ export const PROGRAMMING = {
     {
       picture: 'dice',
       name: 'Dice (loops)',
-      text: `Tap to go through ${DICE_COUNTS.join(', ')}; past 6, count the little sixes. The next turtle button or friend runs that many times, and the dice goes back to 1. Lessons remember the dice too.`,
+      text: `Tap to go through ${DICE_COUNTS.join(', ')}; past 6, count the little sixes. The next turtle button or friend runs that many times, and the dice goes back to 1. Lessons remember the dice too, and in the tray its pips turn blue as the repeats are done.`,
     },
     {
       picture: 'owl',

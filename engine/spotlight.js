@@ -46,9 +46,13 @@ export function pacedSignals() {
   return ({ jobs, turtle, kind, cues }) => {
     const changes = {};
     if (++tick % TICKS_BETWEEN_SPOTLIGHTS === 0) changes.spotlight = spotlightOn(jobs, turtle);
-    if (tick - (pulsedAt[kind] ?? -Infinity) >= TICKS_BETWEEN_PULSES) {
-      pulsedAt[kind] = tick;
-      changes.cues = withCues(cues, { [kind]: PULSE });
+    // A button that is done once, by a finger, already shows it by sinking.
+    const [{ command, place }] = jobs;
+    const working = [(place.caller || command.repeat > 1) && kind, kind === 'step' && 'turtle'];
+    for (const one of working.filter(Boolean)) {
+      if (tick - (pulsedAt[one] ?? -Infinity) < TICKS_BETWEEN_PULSES) continue;
+      pulsedAt[one] = tick;
+      changes.cues = withCues(changes.cues ?? cues, { [one]: PULSE });
     }
     return changes;
   };

@@ -209,6 +209,12 @@ describe('the spotlight', () => {
     expect(play.state.cues).toEqual({ left: { kind: 'pulse' } });
   });
 
+  test('pulses a repeated button, but for a single Step only the turtle', () => {
+    const play = playground();
+    play.press('step, 2 left');
+    expect(Object.keys(play.state.cues)).toEqual(['turtle', 'left']);
+  });
+
   test('changes no light more than five times a second, and pulses no button more than three', () => {
     const play = playground({ lessons: { monkey: 'color', owl: 'monkey, size, step' } });
     const changes = { spotlight: [], step: [] };

@@ -41,7 +41,7 @@ const InkRing = memo(function InkRing({ size }) {
 
 function PaddlingTurtle({ size }) {
   const { reducedMotion } = useLook();
-  const step = useCue('step', PULSE);
+  const step = useCue('turtle', PULSE);
   return (
     <TurtlePicture size={size} flipperStyle={step && !reducedMotion && paddling(step.count)} />
   );

@@ -13,17 +13,21 @@ import { useLayout } from './LayoutContext';
 
 const ToyContext = createContext(null);
 
+// Only a friend can draw for long enough after a touch for the screen to sleep.
+const isFriendSeenAtWork = (state) =>
+  Object.keys(state.spotlight.roles).length > 0 && isCanvasInSight(state);
+
 export function ToyProvider({ device, children }) {
   const { width, height } = useLayout().canvas;
   const [toy] = useState(() => createToy({ ...device, canvasSize: { width, height } }));
   const isOverlaid = useStore(toy.store, ({ view }) => view !== 'drawing');
-  const isDrawing = useStore(toy.store, (state) => state.busy && isCanvasInSight(state));
+  const isReplaying = useStore(toy.store, isFriendSeenAtWork);
 
   useLayoutEffect(() => toy.setCanvasSize({ width, height }), [toy, width, height]);
   useEffect(() => startSaving({ toy, ...device }), [toy, device]);
   useEffect(() => onForegroundChange(toy.setForeground), [toy]);
   useEffect(() => (isOverlaid ? onBackButton(toy.backToDrawing) : undefined), [toy, isOverlaid]);
-  useEffect(() => (isDrawing ? keepAwake() : undefined), [isDrawing]);
+  useEffect(() => (isReplaying ? keepAwake() : undefined), [isReplaying]);
 
   return <ToyContext value={toy}>{children}</ToyContext>;
 }

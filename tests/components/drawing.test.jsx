@@ -201,14 +201,14 @@ test.each([
   },
 );
 
-test('the screen is kept awake while the turtle is busy in the drawing view, and only then', async () => {
-  const app = await renderApp();
+test('the screen is kept awake while a friend works in the drawing view, and only then', async () => {
+  const app = await renderApp(storedFriends({ owl: '36 left' }));
   const holds = async () => {
     await app.settle();
     return activateKeepAwakeAsync.mock.calls.length - deactivateKeepAwake.mock.calls.length;
   };
   expect(await holds()).toBe(0);
-  app.tap(...Array(10).fill('dice'), 'left');
+  app.tap('owl');
   expect(await holds()).toBe(1);
   app.hold('album');
   expect(await holds()).toBe(0);

@@ -21,12 +21,12 @@ function Paper({ children }) {
   return (
     <View testID="canvas" aria-busy={busy} style={[styles.paper, canvas]}>
       {children}
-      <View style={[common.overlay, styles.edge]} />
     </View>
   );
 }
 
 export const Canvas = memo(function Canvas() {
+  const styles = useLookStyles(stylesFor);
   return (
     <Paper>
       <Pictures />
@@ -35,6 +35,7 @@ export const Canvas = memo(function Canvas() {
       <InkThroughTurtle />
       <TurtlePointer />
       <CameraFlash />
+      <View style={[common.overlay, styles.edge]} />
     </Paper>
   );
 });

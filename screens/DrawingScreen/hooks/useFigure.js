@@ -4,6 +4,6 @@ import { useToyState } from '../../../context/ToyContext';
 import { figureOf } from '../../../engine/figure';
 
 export function useFigure(id) {
-  const friends = useToyState((state) => state.friends);
-  return friends[id].state === 'trained' ? figureOf(friends, id) : null;
+  const friends = useToyState((state) => state.friends[id].state === 'trained' && state.friends);
+  return friends ? figureOf(friends, id) : null;
 }

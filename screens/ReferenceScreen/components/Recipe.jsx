@@ -1,4 +1,4 @@
-// A recipe, in the pictures that the lesson strip uses.
+// A recipe, in the pictures that the tray uses.
 
 import { StyleSheet, View } from 'react-native';
 

@@ -1,10 +1,8 @@
 // Everything the screen and storage know of the toy, in one store.
 
-import { subscribeWithSelector } from 'zustand/middleware';
-import { createStore } from 'zustand/vanilla';
-
 import { UNTRAINED_FRIENDS } from './friends';
 import { spotlightOn } from './spotlight';
+import { createBatchingStore } from './store';
 import { FRESH_TURTLE } from './turtle';
 import { USUAL_INK_BOX } from './viewport';
 
@@ -47,7 +45,6 @@ const freshState = (canvasSize) => ({
   storageFailed: false,
 });
 
-export const createToyStore = (canvasSize) =>
-  createStore(subscribeWithSelector(() => freshState(canvasSize)));
+export const createToyStore = (canvasSize) => createBatchingStore(freshState(canvasSize));
 
 export const isCanvasInSight = ({ view, foreground }) => view === 'drawing' && foreground;

@@ -79,8 +79,8 @@ export function createToy({ clock, newId, canvasSize }) {
     isInUse: (button) => Boolean(ruleFor(button)),
 
     // Fingers on buttons, and on the album's pages.
-    down: presses.down,
-    up: presses.up,
+    down: (button, touch) => store.batch(() => presses.down(button, touch)),
+    up: (button, touch) => store.batch(() => presses.up(button, touch)),
     cancel: presses.cancel,
     pageTouches,
 

@@ -13,6 +13,23 @@ test('turtle buttons and the dice act on touch-down, once for each finger', () =
   expect(play.state).toMatchObject({ segmentCount: 2, turtle: { diceCount: 2 } });
 });
 
+test('listeners hear of a press once, when all that it changes has changed', () => {
+  const play = playground();
+  play.hold('owl');
+  const heard = [];
+  play.store.subscribe(({ touched, segmentCount, friends, history }) =>
+    heard.push([touched, segmentCount, friends.owl.program.length, history.length]),
+  );
+  play.touch('step', 0);
+  play.touch('undo', 0);
+  expect(heard).toEqual([
+    [{ step: true }, 1, 1, 2],
+    [{}, 1, 1, 2],
+    [{ undo: true }, 1, 1, 2],
+    [{}, 0, 0, 1],
+  ]);
+});
+
 test.each([
   [0, 'trained', 1],
   [699, 'trained', 1],

@@ -2,6 +2,7 @@
 // time, so writes land in order. A round reads whatever is unread and writes whatever is unsaved,
 // so it also retries what an earlier one failed to do.
 
+import { createTimer } from '../../engine/timer';
 import { createAlbumSaver } from './albumSaver';
 import { createFriendsSaver } from './friendsSaver';
 
@@ -16,6 +17,7 @@ async function attempt(...tasks) {
 export function startSaving({ toy, storage, clock }) {
   const friends = createFriendsSaver({ toy, storage });
   const album = createAlbumSaver({ toy, storage, clock });
+  const afterPress = createTimer(clock);
   let isStopped = false;
   let isRoundWaiting = false;
 
@@ -47,14 +49,16 @@ export function startSaving({ toy, storage, clock }) {
   requestRound();
   const unsubscribe = toy.store.subscribe((state, before) => {
     const changed = (...keys) => keys.some((key) => state[key] !== before[key]);
-    const retries = state.storageFailed && changed('pressCount', 'foreground');
-    const hasReturned = changed('foreground') && state.foreground;
-    if (hasReturned) friends.readAgain();
+    const retries = state.storageFailed && changed('pressCount');
+    if (changed('foreground') && state.foreground) friends.readAgain();
     // What a take-back brings is old, so it must not outrank a lesson from another tab.
     if (changed('friends') && !changed('takeBackCount')) {
       friends.noteChange(state.friends, before.friends);
     }
-    if (retries || hasReturned || changed('friends', 'pages')) requestRound();
+    // A browser's storage blocks the screen, so a press shows first. An app that is being left may
+    // get no more timers.
+    if (changed('foreground')) requestRound();
+    else if (retries || changed('friends', 'pages')) afterPress.set(0, requestRound);
   });
 
   return () => {

@@ -128,6 +128,7 @@ test('friends that cannot be read show the warning, and a page tap erases none',
   await child.restore();
   await page.evaluate(() => (window.isMended = true));
   await child.tap('dice');
+  await child.wait(1);
   await expect(child.see('save-warning')).toHaveCount(0);
   expect([await child.label('owl'), await child.storedLesson('owl')]).toEqual([
     'Owl, trained',

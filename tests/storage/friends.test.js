@@ -188,3 +188,16 @@ test('what is taken back is stored again at once', async () => {
   await play.settle();
   expect(JSON.parse(storage.values.get('friends'))).toEqual(JSON.parse(stored.friends));
 });
+
+test('a lesson is written after its press has shown, or at once if the app is left', async () => {
+  const storage = createMemoryStorage();
+  const play = await launch(storage);
+  const withClockStopped = () => new Promise((resolve) => setImmediate(resolve));
+  play.hold('monkey');
+  play.tap('left');
+  await withClockStopped();
+  expect(storage.values.has('friends')).toBe(false);
+  play.setForeground(false);
+  await withClockStopped();
+  expect((await launch(storage)).lessonOf('monkey')).toBe('left');
+});

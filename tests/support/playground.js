@@ -100,7 +100,7 @@ function playWith(clock) {
 
     /** Lets storage finish what it is doing. */
     async settle() {
-      for (let turn = 0; turn < 2; turn++) {
+      for (let turn = 0; turn < 3; turn++) {
         await new Promise((resolve) => setImmediate(resolve));
         clock.advance(0);
       }

@@ -237,7 +237,10 @@ export class Child {
 
   lines = async () => linesOf(await this.pathsIn('ink'));
 
-  stored = (key) => this.page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
+  async stored(key) {
+    await this.wait(1);
+    return this.page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
+  }
 
   async storedLesson(friend) {
     return textOf((await this.stored('friends')).find(({ id }) => id === friend).program);

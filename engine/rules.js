@@ -12,7 +12,7 @@ const ADULT_GATE_MS = 3000;
 // In album view, a Rake press this long was meant as a delete, so it must not clear the drawing.
 const ABANDONED_DELETE_MS = 350;
 
-// The chip lies on the paper, where palms rest.
+// The chip lies near the screen's edge, where the hand that holds the device may rest.
 const RESTING_MS = 2000;
 
 const lengthOf = ({ downAt, at }) => at - downAt;

@@ -37,5 +37,6 @@ export const common = StyleSheet.create({
   // Placed by its own left and top, and lets every touch through.
   absolute: { position: 'absolute', pointerEvents: 'none' },
   // Painted apart from what it overlaps. A phone does that for every view; a browser must be asked.
-  ownLayer: Platform.select({ web: { willChange: 'transform' }, default: {} }),
+  ownLayer: Platform.select({ web: { willChange: 'transform, opacity' }, default: {} }),
+  unseen: { opacity: 0 },
 });

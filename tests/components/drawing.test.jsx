@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
@@ -9,6 +9,7 @@ import { headingOf, lengthOf, pagesOf, storedAlbum } from '../support/pictures';
 import { SQUARE, storedFriends } from '../support/programs';
 import {
   animationOf,
+  chipPictures,
   deliver,
   find,
   findAll,
@@ -156,8 +157,7 @@ test('the chip shows what it would take back, and a screen reader hears the same
   app.restore();
   const shown = [];
   while (find('undo')) {
-    const pictures = within(find('undo')).getAllByTestId(/^token-|^hat$/);
-    shown.push([labelOn('undo'), ...pictures.map(({ props }) => props.testID)]);
+    shown.push([labelOn('undo'), ...chipPictures().map(({ props }) => props.testID)]);
     app.tap('undo');
   }
   expect(shown).toEqual([

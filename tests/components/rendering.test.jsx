@@ -6,7 +6,7 @@ import { PATH_BUDGET } from '../../components/ink/planInk';
 import { LAYER_SEGMENTS } from '../../screens/DrawingScreen/components/inkLayers';
 import { drawnBy, pageOf, scribble, storedAlbum } from '../support/pictures';
 import { storedFriends } from '../support/programs';
-import { find, renderApp } from './support/renderApp';
+import { chipPictures, find, renderApp } from './support/renderApp';
 
 const mockRenders = [];
 
@@ -111,12 +111,13 @@ test.each([5, 1800])('a press in a lesson of %i commands draws one tile', async 
   expect(tiles).toEqual([1, 1, 1, 1, 1]);
 });
 
-test('a press changes the chip’s picture without rendering any button', async () => {
+test('a press changes the chip’s picture without rendering a button or building a picture', async () => {
   const app = await renderApp();
   app.press('step');
+  const picture = find('token-left');
   mockRenders.length = 0;
   app.press('left');
-  expect([Boolean(find('token-left')), mockRenders]).toEqual([true, []]);
+  expect([chipPictures().map((one) => one === picture), mockRenders]).toEqual([[true], []]);
 });
 
 test('a tick draws only the tiles whose marks change', async () => {

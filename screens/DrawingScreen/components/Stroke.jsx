@@ -16,8 +16,6 @@ const growing = repeatable(transforms('scaleX', 0.001, 1), TICK_MS, {
   animationTimingFunction: 'linear',
 });
 
-const HIDDEN = { opacity: 0 };
-
 function poseOf({ x1, y1, x2, y2 }, scale) {
   const transform = [
     { translateX: x1 * scale },
@@ -35,12 +33,10 @@ export function Stroke() {
   const count = useToyState((state) => state.segmentCount);
   const line = { width: STEP_LENGTHS.big * scale, height: lineWidthAt(scale) * scale };
   const box = centredOn(size, { ...line, width: 2 * line.width });
+  const pose = stroke ? poseOf(stroke, scale) : common.unseen;
   const backgroundColor = INKS[stroke?.colorIndex ?? 0].color;
   return (
-    <View
-      testID="stroke"
-      style={[common.absolute, common.ownLayer, box, stroke ? poseOf(stroke, scale) : HIDDEN]}
-    >
+    <View testID="stroke" style={[common.absolute, common.ownLayer, box, pose]}>
       <Animated.View testID="stroke-growth" style={[common.ownLayer, stroke && growing(count)]}>
         <View style={[line, { marginLeft: line.width, backgroundColor }]} />
       </Animated.View>

@@ -1,6 +1,6 @@
 // The whole app under a native preset, pressed through the events that gesture-handler sends.
 
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
@@ -21,6 +21,16 @@ const PAGE_MIDDLE = { x: 450, y: 300 };
 export const find = (testID) => screen.queryByTestId(testID, { includeHiddenElements: true });
 export const findAll = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });
 export const labelOn = (testID) => find(testID).props['aria-label'];
+
+/** The pictures that can be seen on the undo chip. */
+export function chipPictures() {
+  const chip = find('undo');
+  const isSeen = (view) =>
+    view === chip || (StyleSheet.flatten(view.props.style)?.opacity !== 0 && isSeen(view.parent));
+  return within(chip)
+    .getAllByTestId(/^token-|^hat$/)
+    .filter(isSeen);
+}
 
 function emit(button, event) {
   const { handlerTag } = getByGestureTestId(button);

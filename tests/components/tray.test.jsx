@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { DIMMED, PALETTES } from '../../context/LookContext';
+import { storedFriends } from '../support/programs';
+import { find, findAll, renderApp, styleOf } from './support/renderApp';
+
+const { light } = PALETTES;
+
+const trayColor = () =>
+  find('tray')
+    .findAllByType(View)
+    .map(({ props }) => StyleSheet.flatten(props.style)?.backgroundColor)
+    .find(Boolean);
+
+test('the tray is green while a friend is in school, and only then', async () => {
+  const app = await renderApp();
+  expect(trayColor()).toBe(light.tray);
+  app.hold('owl');
+  app.press('step');
+  expect(trayColor()).toBe(light.schoolTray);
+  app.hold('owl');
+  expect(trayColor()).toBe(light.tray);
+});
+
+test('the tray is dimmed while the album is open, and only then', async () => {
+  const app = await renderApp();
+  expect(styleOf('tray').opacity).toBeUndefined();
+  app.hold('album');
+  expect(styleOf('tray').opacity).toBe(DIMMED);
+});
+
+test('a command is marked from its first pass', async () => {
+  const app = await renderApp(storedFriends({ monkey: '12 left', owl: '2 monkey, step' }));
+  app.tap('owl');
+  app.wait(240);
+  expect(findAll('lesson-item').map(({ props }) => props['aria-current'])).toEqual([
+    true,
+    undefined,
+  ]);
+});
+
+test('each sign of more lies beyond the rows, on the side where there is more', async () => {
+  const turns = Array(100).fill('left').join(', ');
+  const app = await renderApp(storedFriends({ owl: turns }, { pupil: 'owl' }));
+  expect(styleOf('lesson-more-top').top).toBeLessThan(0);
+  app.hold('owl');
+  expect(styleOf('lesson-more-bottom').bottom).toBeLessThan(0);
+});

@@ -3,8 +3,9 @@ import { BackHandler } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
+import { Emoji } from '../../components/art/Emoji';
 import { isWrite } from '../support/memoryStorage';
-import { linesOf, pagesOf, storedAlbum } from '../support/pictures';
+import { linesOf, pageOf, pagesOf, scribble, storedAlbum } from '../support/pictures';
 import {
   animationOf,
   deliver,
@@ -45,6 +46,14 @@ test('a saved picture comes back with its friends in a later launch', async () =
   reopened.tapPage();
   expect([find('album-view'), labelOn('monkey')]).toEqual([null, 'Monkey, trained']);
   expect(reopened.lines()).toEqual(picture);
+});
+
+test('a page shows the faces of the friends that it brings, and no others', async () => {
+  const page = pageOf('p', scribble(1), { lessons: { elephant: 'step', mouse: 'left' } });
+  const app = await renderApp(storedAlbum([page]));
+  app.hold('album');
+  const faces = find('page-picture').findAllByType(Emoji);
+  expect(faces.map(({ props }) => props.name)).toEqual(['elephant', 'mouse']);
 });
 
 test('holding Rake deletes the page unless the chip is tapped', async () => {
@@ -201,7 +210,9 @@ test('no page is restored by a second finger, a resting one, or a tap meant for 
 test.each([
   ['on the page', { x: 100, y: 40 }, false],
   ['on its right edge', { x: 600, y: 100 }, false],
-  ['beside it', { x: 10, y: 100 }, true],
+  ['to its left', { x: 10, y: 100 }, true],
+  ['to its right', { x: 640, y: 100 }, true],
+  ['above it', { x: 100, y: 10 }, true],
   ['on the dots', { x: 100, y: 600 }, true],
 ])('after a tap %s at %j, the album is still open: %s', async (_, point, isOpen) => {
   const app = await browsing(1);

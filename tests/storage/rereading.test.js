@@ -97,7 +97,8 @@ describe('with two apps on one storage', () => {
   }
 
   const teach = (play, ...lesson) => (play.teach(...lesson), play.settle());
-  const comeBack = (play) => (play.setForeground(false), play.setForeground(true), play.settle());
+  const setForeground = (play, isInFront) => (play.setForeground(isInFront), play.settle());
+  const comeBack = (play) => setForeground(play, false).then(() => setForeground(play, true));
 
   test('taking turns to teach loses no lesson, with or without leaving the foreground', () => {
     const turn = fc.tuple(
@@ -126,8 +127,9 @@ describe('with two apps on one storage', () => {
     here.press('step, rake');
     await comeBack(here);
     expect(here.state.history).not.toEqual([]);
+    await setForeground(here, false);
     await teach(there, 'owl', 'right');
-    await comeBack(here);
+    await setForeground(here, true);
     expect([here.lessonOf('owl'), here.state.history]).toEqual(['right', []]);
   });
 

@@ -2,10 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
-import { Path } from 'react-native-svg';
 
 import App from '../../App';
-import { LEFT_FLIPPER, RIGHT_FLIPPER } from '../../components/art/turtleArt';
 import { INKS } from '../../context/LookContext';
 import { headingOf, lengthOf, pagesOf, storedAlbum } from '../support/pictures';
 import { SQUARE, storedFriends } from '../support/programs';
@@ -75,14 +73,6 @@ test('a friend learns, shows its certificate, and replays in a new colour', asyn
   const shape = app.lines();
   app.press('rake, color, monkey');
   expect(app.lines()).toEqual(shape.map((line) => ({ ...line, color: INKS[1].color })));
-});
-
-test.each([
-  ['3 left', LEFT_FLIPPER],
-  ['3 right', RIGHT_FLIPPER],
-])('the badge for “%s” has the colour of that Rotate button', async (owl, color) => {
-  await renderApp(storedFriends({ owl }));
-  expect(find('figure').findAllByType(Path)[0].props.fill).toBe(color);
 });
 
 test('Elephant draws Monkey twelve times', async () => {

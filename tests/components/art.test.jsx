@@ -1,0 +1,41 @@
+// Pictures whose colour carries a meaning.
+
+import { StyleSheet, View } from 'react-native';
+import { Path, Rect } from 'react-native-svg';
+
+import { LEFT_FLIPPER, RIGHT_FLIPPER } from '../../components/art/turtleArt';
+import { PALETTES } from '../../context/LookContext';
+import { Entry } from '../../screens/ReferenceScreen/components/Entry';
+import { storedFriends } from '../support/programs';
+import { find, renderApp } from './support/renderApp';
+
+const { light } = PALETTES;
+
+test.each([
+  ['3 left', LEFT_FLIPPER],
+  ['3 right', RIGHT_FLIPPER],
+])('the badge for “%s” has the colour of that Rotate button', async (owl, color) => {
+  await renderApp(storedFriends({ owl }));
+  expect(find('figure').findAllByType(Path)[0].props.fill).toBe(color);
+});
+
+test('one die is white, and the little sixes of a larger count are dark', async () => {
+  const app = await renderApp();
+  const dice = () =>
+    find('dice')
+      .findAllByType(Rect)
+      .map(({ props }) => props.fill);
+  app.tap(...Array(5).fill('dice'));
+  expect(dice()).toEqual([light.onAccent]);
+  app.tap('dice');
+  expect(dice()).toEqual([light.onPaper, light.onPaper]);
+});
+
+test('in the reference, only the open album is red', async () => {
+  const app = await renderApp();
+  app.hold('info', 3000);
+  const isRed = ({ props }) => StyleSheet.flatten(props.style)?.backgroundColor === light.red;
+  const entries = find('reference').findAllByType(Entry);
+  const redEntries = entries.filter((entry) => entry.findAllByType(View).some(isRed));
+  expect(new Set(redEntries.map(({ props }) => props.picture))).toEqual(new Set(['openAlbum']));
+});

@@ -54,8 +54,8 @@ export function DiceFace({ count, done, size }) {
   const { colors } = useLook();
   const { side, centres, pips } = diceOf(count);
   const isCounting = done !== undefined;
-  const isDark = count > 6 && !isCounting;
-  const pipColor = isDark ? colors.onAccent : colors.onPaper;
+  const isInverted = count > 6 && !isCounting;
+  const pipColor = isInverted ? colors.onAccent : colors.onPaper;
   const radius = side * (count === 1 ? 0.14 : count > 6 || isCounting ? 0.08 : 0.1);
   return (
     <Svg viewBox="0 0 100 100" {...square(size)}>
@@ -66,7 +66,7 @@ export function DiceFace({ count, done, size }) {
           y={y - side / 2}
           {...square(side)}
           rx={side * 0.2}
-          fill={isDark ? colors.onPaper : colors.onAccent}
+          fill={isInverted ? colors.onPaper : colors.onAccent}
           stroke={colors.onPaper}
           strokeWidth={side * 0.07}
         />
